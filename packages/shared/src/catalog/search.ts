@@ -1,0 +1,70 @@
+import { memoize } from 'es-toolkit/function';
+import { describeConference, type Catalog, type Conference, type Team } from '../model/catalog';
+import { normalizeText } from '../text/strings';
+
+export interface SearchEntry {
+  team: Team;
+  conference: Conference;
+  /** Normalized words, each preceded by a space so that a prefix match is a substring test. */
+  nameWords: string;
+  conferenceWords: string;
+}
+
+/** Expands "g2011 12" to " 2011 2012" and "b10" to " 2010". */
+function listBirthYears(normalizedName: string): string {
+  const match = /\b[bg](?:20)?([012]\d)(?: (?:20)?([012]\d))?\b/.exec(normalizedName);
+  return match ? ` 20${match[1]}${match[2] ? ` 20${match[2]}` : ''}` : '';
+}
+
+function listConferenceWords(conference: Conference): string {
+  const ages = conference.ageGroup.match(/\d+/g) ?? [];
+  const genderLetter = conference.gender === 'GIRLS' ? 'g' : 'b';
+  const words = ages.flatMap((age) => [
+    `u${age}${genderLetter}`,
+    `${genderLetter}u${age}`,
+    `${age}u`,
+  ]);
+  if (conference.leagueId === 'ECNL_RL') words.push('regional league ecrl');
+  if (conference.leagueId === 'MLS_NEXT') {
+    // MLS NEXT team names carry no birth year.
+    const seasonEndYear = Number.parseInt(conference.season, 10) + 1;
+    words.push('mlsnext', ...ages.map((age) => String(seasonEndYear - Number(age))));
+  }
+  return ` ${normalizeText(describeConference(conference))} ${words.join(' ')}`;
+}
+
+export function buildSearchIndex({
+  conferences,
+  teams,
+}: Pick<Catalog, 'conferences' | 'teams'>): SearchEntry[] {
+  const conferencesById = new Map(conferences.map((conference) => [conference.id, conference]));
+  const getConferenceWords = memoize(listConferenceWords);
+  const normalizeClubName = memoize(normalizeText);
+  return teams.flatMap((team) => {
+    const conference = conferencesById.get(team.conferenceId);
+    if (!conference) return [];
+    const name = normalizeText(team.name);
+    const nameWords = ` ${name} ${normalizeClubName(team.clubName)}${listBirthYears(name)}`;
+    return { team, conference, nameWords, conferenceWords: getConferenceWords(conference) };
+  });
+}
+
+/** Finds the teams in which every word of `query` starts a word. Name matches rank first. */
+export function searchTeams(index: readonly SearchEntry[], query: string): SearchEntry[] {
+  const words = normalizeText(query)
+    .replace(/\b(?:u|under) (\d{1,2})\b/g, 'u$1')
+    .split(' ')
+    .filter(Boolean);
+  if (words.length === 0) return [];
+  const prefixes = words.map((word) => ` ${word}`);
+  return index
+    .filter(({ nameWords, conferenceWords }) =>
+      prefixes.every((prefix) => nameWords.includes(prefix) || conferenceWords.includes(prefix)),
+    )
+    .map((entry) => ({
+      entry,
+      nameMatchCount: prefixes.filter((prefix) => entry.nameWords.includes(prefix)).length,
+    }))
+    .sort((first, second) => second.nameMatchCount - first.nameMatchCount)
+    .map(({ entry }) => entry);
+}

@@ -1,0 +1,150 @@
+import {
+  getSide,
+  involvesTeam,
+  isRemaining,
+  TEAM_RESULTS,
+  toOutcome,
+  type TeamResult,
+} from '../games/results';
+import { compareGames } from '../games/timing';
+import type { Outcome } from '../model/game';
+import type { ConferenceGame, StandingRow } from '../model/standings';
+import { getQualification, type Qualification } from '../standings/clinching';
+import { simulateStandings, type StandingsInput } from '../standings/computeStandings';
+import { buildTable } from '../standings/table';
+import type { Task } from '../task';
+import { getEndOfWeek } from '../time/zones';
+
+/** Three outcomes of many games are compared, so the threshold is well above the usual 2. */
+const MIN_SWING_STANDARD_ERRORS = 4;
+const MIN_SWING_PERCENT = 1;
+const MIN_RUNS_PER_POINTS_TOTAL = 50;
+const MAX_KEY_GAMES = 3;
+
+export interface OutlookInput extends StandingsInput {
+  games: readonly ConferenceGame[];
+  teamId: string;
+  today: string;
+}
+
+export interface Scenario {
+  result: TeamResult;
+  chance: number;
+  qualification: Qualification;
+}
+
+export interface KeyGame {
+  game: ConferenceGame;
+  bestOutcome: Outcome;
+  bestChance: number;
+  worstChance: number;
+}
+
+/** Every `chance` is of a playoff spot, or of first where no playoff spots are published. */
+export interface Outlook {
+  row: StandingRow;
+  qualification: Qualification;
+  nextGame: { game: ConferenceGame; scenarios: Scenario[] } | null;
+  chancesByPoints: { points: number; chance: number }[];
+  keyGames: KeyGame[];
+}
+
+interface Estimate<Key> {
+  key: Key;
+  chance: number;
+  runCount: number;
+}
+
+/** Averages `shares` over the runs that have the same entry in `keys`. */
+function estimateChances<Key>(keys: ArrayLike<Key>, shares: Float64Array): Estimate<Key>[] {
+  const totals = new Map<Key, { shareSum: number; runCount: number }>();
+  shares.forEach((share, run) => {
+    const key = keys[run] as Key;
+    const total = totals.get(key);
+    if (total) {
+      total.shareSum += share;
+      total.runCount += 1;
+    } else {
+      totals.set(key, { shareSum: share, runCount: 1 });
+    }
+  });
+  return [...totals].map(([key, { shareSum, runCount }]) => ({
+    key,
+    runCount,
+    chance: (100 * shareSum) / runCount,
+  }));
+}
+
+function toKeyGame(game: ConferenceGame, estimates: Estimate<Outcome>[]): KeyGame | null {
+  const [best, , worst] = [...estimates].sort((first, second) => second.chance - first.chance);
+  if (!best || !worst) return null;
+  const getVariance = ({ chance, runCount }: Estimate<Outcome>) =>
+    (chance * (100 - chance)) / runCount;
+  const noise = MIN_SWING_STANDARD_ERRORS * Math.sqrt(getVariance(best) + getVariance(worst));
+  if (best.chance - worst.chance <= Math.max(noise, MIN_SWING_PERCENT)) return null;
+  return { game, bestOutcome: best.key, bestChance: best.chance, worstChance: worst.chance };
+}
+
+/** Returns the games in the first week that has any. `upcomingGames` must be chronological. */
+function selectNextWeek(upcomingGames: readonly ConferenceGame[]): ConferenceGame[] {
+  const firstDate = upcomingGames[0]?.localDate;
+  if (!firstDate) return [];
+  const lastDate = getEndOfWeek(firstDate);
+  return upcomingGames.filter(({ localDate }) => localDate !== null && localDate <= lastDate);
+}
+
+/** Analyzes what `teamId` needs, from one simulation. Returns null when it is not in the table. */
+export function* computeOutlook(input: OutlookInput): Task<Outlook | null> {
+  const { conference, teams, games, teamId, today, picks = {} } = input;
+  const { rows, simulation } = yield* simulateStandings(input);
+  const row = rows.find((candidate) => candidate.teamId === teamId);
+  if (!row) return null;
+
+  const spotCount = conference.playoffSpots || 1;
+  const { points, shares } = yield* simulation.computeTeamRuns(teamId, spotCount);
+  const estimateByOutcome = (game: ConferenceGame) =>
+    estimateChances(simulation.getOutcomes(game.id), shares);
+
+  function buildScenarios(game: ConferenceGame): Scenario[] {
+    const estimates = estimateByOutcome(game);
+    return TEAM_RESULTS.map((result) => {
+      const outcome = toOutcome(result, getSide(game, teamId));
+      const table = buildTable(teams, games, { ...picks, [game.id]: outcome });
+      const projectedRow = table.find((candidate) => candidate.teamId === teamId);
+      return {
+        result,
+        chance: estimates.find(({ key }) => key === outcome)?.chance ?? 0,
+        qualification: projectedRow ? getQualification(projectedRow, table, spotCount) : 'OPEN',
+      };
+    });
+  }
+
+  const upcomingGames = games
+    .filter(
+      (game) =>
+        isRemaining(game) && game.status !== 'POSTPONED' && (game.localDate ?? today) >= today,
+    )
+    .sort(compareGames);
+  const nextGame = upcomingGames.find((game) => involvesTeam(game, teamId) && !picks[game.id]);
+  const keyGames: KeyGame[] = [];
+  for (const game of selectNextWeek(upcomingGames)) {
+    if (involvesTeam(game, teamId) || picks[game.id]) continue;
+    const keyGame = toKeyGame(game, estimateByOutcome(game));
+    if (keyGame) keyGames.push(keyGame);
+    yield;
+  }
+  const getSwing = (keyGame: KeyGame) => keyGame.bestChance - keyGame.worstChance;
+
+  return {
+    row,
+    qualification: getQualification(row, rows, spotCount),
+    nextGame: nextGame ? { game: nextGame, scenarios: buildScenarios(nextGame) } : null,
+    chancesByPoints: estimateChances(points, shares)
+      .filter(({ runCount }) => runCount >= MIN_RUNS_PER_POINTS_TOTAL)
+      .map(({ key, chance }) => ({ points: key, chance }))
+      .sort((first, second) => first.points - second.points),
+    keyGames: keyGames
+      .sort((first, second) => getSwing(second) - getSwing(first))
+      .slice(0, MAX_KEY_GAMES),
+  };
+}
