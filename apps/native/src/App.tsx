@@ -1,0 +1,81 @@
+import { BebasNeue_400Regular } from '@expo-google-fonts/bebas-neue/400Regular';
+import { Montserrat_900Black_Italic } from '@expo-google-fonts/montserrat/900Black_Italic';
+import { Oxanium_700Bold } from '@expo-google-fonts/oxanium/700Bold';
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { colors } from '@cutline/design-tokens';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState } from 'react';
+import { ErrorBoundary, useErrorBoundary } from 'react-error-boundary';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { BackgroundTasks } from './BackgroundTasks';
+import { CrashScreen } from './CrashScreen';
+import { hydrateAccountStore } from './features/account/accountStore';
+import { hydratePicksStore } from './features/predict/picksStore';
+import { createRuntime, RuntimeContext, useRuntime } from './lib/runtime';
+import type { AppServices } from './lib/services';
+import { updateDeviceTime } from './lib/time';
+import { RootNavigator } from './navigation/RootNavigator';
+import { ToastHost } from './ui/ToastHost';
+
+void SplashScreen.preventAutoHideAsync();
+
+function AppContent() {
+  const { clock } = useRuntime();
+  const { showBoundary } = useErrorBoundary();
+  const [areFontsLoaded, fontError] = useFonts({
+    BebasNeue_400Regular,
+    Oxanium_700Bold,
+    Montserrat_900Black_Italic,
+    ...Ionicons.font,
+  });
+  const [isHydrated, setIsHydrated] = useState(false);
+  const [isNavigationReady, setIsNavigationReady] = useState(false);
+
+  useEffect(() => {
+    updateDeviceTime(clock);
+    Promise.all([hydrateAccountStore(), hydratePicksStore()]).then(
+      () => setIsHydrated(true),
+      showBoundary,
+    );
+  }, [clock, showBoundary]);
+
+  if (!isHydrated || (!areFontsLoaded && !fontError)) return null;
+  const handleReady = () => {
+    SplashScreen.hide();
+    setIsNavigationReady(true);
+  };
+  return (
+    <>
+      <RootNavigator onReady={handleReady} />
+      {isNavigationReady && <BackgroundTasks />}
+      <ToastHost />
+    </>
+  );
+}
+
+export function App({ services }: { services: AppServices }) {
+  const [runtime] = useState(() => createRuntime(services));
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <StatusBar style="light" />
+        <RuntimeContext value={runtime}>
+          <QueryClientProvider client={runtime.queryClient}>
+            <ErrorBoundary FallbackComponent={CrashScreen}>
+              <AppContent />
+            </ErrorBoundary>
+          </QueryClientProvider>
+        </RuntimeContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1, backgroundColor: colors.background },
+});
