@@ -21,7 +21,7 @@ export function isInQuietHours(
     : time >= quietStart || time < quietEnd;
 }
 
-/** Returns the first minute after `instant` that is outside quiet hours. `instant` must be inside them. */
+/** Returns when the quiet hours that contain `instant` end. */
 export function getQuietHoursEnd(quietHours: QuietHours, instant: number, zone: string): number {
   const localTime = toZonedTime(instant, zone);
   const today = toCalendarDate(instant, zone);

@@ -71,6 +71,13 @@ export function describeTimeMove(
   return { from: formatTiming(before), to: formatTiming(after) };
 }
 
+function describeFieldChange(oldValue: string, newValue: string): string {
+  if (!oldValue) return `Field set to ${newValue}`;
+  const venuePrefix = /^.*, /.exec(oldValue)?.[0] ?? '';
+  const sharedLength = newValue.startsWith(venuePrefix) ? venuePrefix.length : 0;
+  return `Field changed from ${oldValue.slice(sharedLength)} to ${newValue.slice(sharedLength) || 'TBD'}`;
+}
+
 const STATUS_DESCRIPTIONS: Record<string, string> = {
   CANCELLED: 'Game cancelled',
   POSTPONED: 'Game postponed',
@@ -88,9 +95,7 @@ export function describeChange({ kind, oldValue, newValue }: GameDifference, zon
         : `Time moved from ${from} to ${to}`;
     }
     case 'FIELD':
-      return oldValue
-        ? `Field changed from ${oldValue} to ${newValue || 'TBD'}`
-        : `Field set to ${newValue}`;
+      return describeFieldChange(oldValue, newValue);
     case 'SCORE':
       if (!newValue) return `Score of ${oldValue} withdrawn`;
       return oldValue

@@ -1,8 +1,7 @@
 import type { Game } from '../model/game';
 import { shortenTeamName } from '../text/teamNames';
 import { formatRelativeDate, formatTime } from '../time/format';
-import { toCalendarDate } from '../time/zones';
-import { formatScore, formatShootout, getOpponentSide, hasResult } from './results';
+import { getOpponentSide, hasResult } from './results';
 import { getGameDate, isAwaitingScore } from './timing';
 
 type FieldNames = Pick<Game, 'venueName' | 'fieldLabel'>;
@@ -52,19 +51,4 @@ export function describeStatus(game: Game, now: number, today: string): string |
   if (hasResult(game)) return 'Final';
   if (isAwaitingScore(game, now, today)) return 'Awaiting score';
   return game.status === 'LIVE' ? 'Live' : null;
-}
-
-/** The whole game in one line, for screen readers. */
-export function describeGameAloud(game: Game, now: number, zone: string): string {
-  const today = toCalendarDate(now, zone);
-  const result = hasResult(game) ? [formatScore(game), formatShootout(game)] : [];
-  return [
-    describeMatchup(game),
-    describeKickoff(game, today, zone),
-    describeStatus(game, now, today),
-    ...result,
-    describeField(game),
-  ]
-    .filter(Boolean)
-    .join(', ');
 }

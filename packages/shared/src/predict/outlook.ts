@@ -75,12 +75,35 @@ function estimateChances<Key>(keys: ArrayLike<Key>, shares: Float64Array): Estim
   }));
 }
 
-function toKeyGame(game: ConferenceGame, estimates: Estimate<Outcome>[]): KeyGame | null {
+/**
+ * Subtracts from each run what the team's own points explain. Other teams' games are independent
+ * of those points, so their averages stay the same and lose most of their noise.
+ */
+function controlForOwnPoints(
+  points: Uint16Array,
+  shares: Float64Array,
+  estimates: readonly Estimate<number>[],
+) {
+  const expectedShares = new Map(estimates.map(({ key, chance }) => [key, chance / 100]));
+  const meanShare = shares.reduce((sum, share) => sum + share, 0) / shares.length;
+  const controlledShares = shares.map(
+    (share, run) => share + meanShare - (expectedShares.get(points[run]!) ?? 0),
+  );
+  const variance =
+    controlledShares.reduce((sum, share) => sum + (share - meanShare) ** 2, 0) / shares.length;
+  return { controlledShares, variance };
+}
+
+function toKeyGame(
+  game: ConferenceGame,
+  estimates: Estimate<Outcome>[],
+  shareVariance: number,
+): KeyGame | null {
   const [best, , worst] = [...estimates].sort((first, second) => second.chance - first.chance);
   if (!best || !worst) return null;
-  const getVariance = ({ chance, runCount }: Estimate<Outcome>) =>
-    (chance * (100 - chance)) / runCount;
-  const noise = MIN_SWING_STANDARD_ERRORS * Math.sqrt(getVariance(best) + getVariance(worst));
+  const standardError =
+    100 * Math.sqrt(shareVariance / best.runCount + shareVariance / worst.runCount);
+  const noise = MIN_SWING_STANDARD_ERRORS * standardError;
   if (best.chance - worst.chance <= Math.max(noise, MIN_SWING_PERCENT)) return null;
   return { game, bestOutcome: best.key, bestChance: best.chance, worstChance: worst.chance };
 }
@@ -102,11 +125,11 @@ export function* computeOutlook(input: OutlookInput): Task<Outlook | null> {
 
   const spotCount = conference.playoffSpots || 1;
   const { points, shares } = yield* simulation.computeTeamRuns(teamId, spotCount);
-  const estimateByOutcome = (game: ConferenceGame) =>
-    estimateChances(simulation.getOutcomes(game.id), shares);
+  const estimatesByPoints = estimateChances(points, shares);
+  const { controlledShares, variance } = controlForOwnPoints(points, shares, estimatesByPoints);
 
   function buildScenarios(game: ConferenceGame): Scenario[] {
-    const estimates = estimateByOutcome(game);
+    const estimates = estimateChances(simulation.getOutcomes(game.id), shares);
     return TEAM_RESULTS.map((result) => {
       const outcome = toOutcome(result, getSide(game, teamId));
       const table = buildTable(teams, games, { ...picks, [game.id]: outcome });
@@ -129,7 +152,11 @@ export function* computeOutlook(input: OutlookInput): Task<Outlook | null> {
   const keyGames: KeyGame[] = [];
   for (const game of selectNextWeek(upcomingGames)) {
     if (involvesTeam(game, teamId) || picks[game.id]) continue;
-    const keyGame = toKeyGame(game, estimateByOutcome(game));
+    const keyGame = toKeyGame(
+      game,
+      estimateChances(simulation.getOutcomes(game.id), controlledShares),
+      variance,
+    );
     if (keyGame) keyGames.push(keyGame);
     yield;
   }
@@ -139,7 +166,7 @@ export function* computeOutlook(input: OutlookInput): Task<Outlook | null> {
     row,
     qualification: getQualification(row, rows, spotCount),
     nextGame: nextGame ? { game: nextGame, scenarios: buildScenarios(nextGame) } : null,
-    chancesByPoints: estimateChances(points, shares)
+    chancesByPoints: estimatesByPoints
       .filter(({ runCount }) => runCount >= MIN_RUNS_PER_POINTS_TOTAL)
       .map(({ key, chance }) => ({ points: key, chance }))
       .sort((first, second) => first.points - second.points),

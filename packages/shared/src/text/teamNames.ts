@@ -4,9 +4,11 @@ import { collapseWhitespace } from './strings';
 const LEAGUE_WORDS = /\b(?:pre[- ]?ecnl|ecnl(?:[- ]?(?:rl|regional league))?|ecrl|mls next)\b/gi;
 const BIRTH_YEAR = String.raw`(?:20)?[012]\d(?:[/-](?:20)?[012]\d)?`;
 const AGE_WORDS = new RegExp(
-  String.raw`\b(?:[BG]${BIRTH_YEAR}|${BIRTH_YEAR}[BG]|20[012]\d(?:/\d{2,4})?|[BG]?U-?\d{1,2}(?:/U?\d{2})?)\b`,
+  String.raw`\b(?:[BG]${BIRTH_YEAR}|${BIRTH_YEAR}[BG]|[BG]?U-?\d{1,2}(?:/U?\d{2})?)\b`,
   'gi',
 );
+
+const BARE_YEAR = /\b20[012]\d(?:\/\d{2,4})?\b/g;
 
 function removeWords(name: string, words: RegExp): string {
   const remainder = name
@@ -17,7 +19,8 @@ function removeWords(name: string, words: RegExp): string {
 }
 
 export function removeAgeWords(name: string): string {
-  return removeWords(name, AGE_WORDS);
+  // Beside an age word, a bare year is part of the club's name.
+  return removeWords(name, name.match(AGE_WORDS) ? AGE_WORDS : BARE_YEAR);
 }
 
 /** "Harbor FC - ECNL G2011/12 II" becomes "Harbor FC II". */
