@@ -1,4 +1,5 @@
 // Runs before every deploy, so that a missing setting stops the deploy and not a request.
+import { execFileSync } from 'node:child_process';
 import { copyFile } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
 import { z } from 'zod';
@@ -30,5 +31,13 @@ await runCommand(async () => {
   loadOperatorData();
   await bundleFunctions('functions/src/index.ts', output);
   await copyFile(settings, `${output}/.env`);
+  // npm prunes the repository's lockfile to this directory, so the deploy runs the tested versions.
+  for (const fileName of ['package-lock.json', '.npmrc'])
+    await copyFile(fileName, `${output}/${fileName}`);
+  execFileSync(
+    'npm',
+    ['install', '--package-lock-only', '--offline', '--no-audit', '--workspaces=false'],
+    { cwd: output },
+  );
   console.log(`Built ${output}`);
 });

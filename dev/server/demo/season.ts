@@ -131,7 +131,7 @@ export function buildDemoSeason(today: string): DemoSeason {
       name: 'Desert Showcase',
       format: 'showcase',
       site: SHOWCASE_SITE,
-      startDate: addDays(sunday, 15),
+      startDate: addDays(sunday, 14),
       // As at real showcases, the teams are registered under new IDs.
       teams: selectEntrants([0, 1, 2, 3, 4, 5, 6, 7]).map((team) => ({
         ...team,
@@ -145,7 +145,7 @@ export function buildDemoSeason(today: string): DemoSeason {
       name: 'Capital Invitational',
       format: 'playoff',
       site: CUP_SITE,
-      startDate: addDays(sunday, 36),
+      startDate: addDays(sunday, 35),
       teams: selectEntrants([0, 3, 6]).slice(0, 8),
       isPosted: false,
     }),

@@ -1,7 +1,7 @@
 import { copyFile, mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { mapValues } from 'es-toolkit';
-import getPort from 'get-port';
+import { mapValues, randomInt } from 'es-toolkit';
+import getPort, { portNumbers } from 'get-port';
 import { requireProgram, ROOT_DIRECTORY, startProcess, type ManagedProcess } from './processes';
 
 const HOST = '127.0.0.1';
@@ -14,8 +14,9 @@ export interface Emulators extends ManagedProcess {
   functionsUrl: string;
 }
 
+/** Stays below the ephemeral range, where an outgoing connection could take the port before it is bound. */
 export function findFreePort(): Promise<number> {
-  return getPort({ host: HOST });
+  return getPort({ host: HOST, port: portNumbers(randomInt(20_000, 32_000), 32_767) });
 }
 
 /** Each instance has its own directory, project and ports, so tests can run beside `npm run dev`. */

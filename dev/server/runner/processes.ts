@@ -25,6 +25,17 @@ export function requireProgram(program: string, description: string): void {
     throw new Error(`${description} is required, but "${program}" is not on PATH. See the README.`);
 }
 
+export function findChromium(): string {
+  const executable =
+    process.env.CHROMIUM_PATH ??
+    ['chromium', 'chromium-browser', 'google-chrome']
+      .map((name) => which.sync(name, { nothrow: true }))
+      .find(Boolean);
+  if (!executable)
+    throw new Error('Chromium is required: put "chromium" on PATH or set CHROMIUM_PATH.');
+  return executable;
+}
+
 export function requireFreePort(port: number, purpose: string): Promise<void> {
   return new Promise((resolve, reject) => {
     const probe = createServer();

@@ -139,7 +139,12 @@ function writeSnapshot(
 export function importSchedule(store: Store, schedule: Schedule, now: number): Promise<ImportPlan> {
   return store.db.runTransaction(async (transaction) => {
     const context = { store, transaction, sourceId: getScheduleId(schedule) };
-    const previous = await readSnapshot(store, context.sourceId, transaction);
+    const [source, previous] = await Promise.all([
+      transaction.get(store.sources.doc(context.sourceId)),
+      readSnapshot(store, context.sourceId, transaction),
+    ]);
+    if (source.data()?.isRetired)
+      throw new Error(`Source ${source.id} was retired during its poll`);
     const teams = await readTeams(context, schedule, previous);
     const plan = planImport(
       schedule,

@@ -6,9 +6,21 @@ import { encodePayload } from '../store/payload';
 import type { Store } from '../store/store';
 import { buildTeamSlices } from './plan/projections';
 
+async function readActiveChildren(
+  store: Store,
+  parentId: string | null,
+): Promise<Map<string, SourceSpec>> {
+  const { docs } = await store.sources.where('parentId', '==', parentId).get();
+  const activeSources = docs
+    .map((document) => document.data())
+    .filter((source) => !source.isRetired);
+  return new Map(activeSources.map(({ spec }) => [spec.id, spec]));
+}
+
 /** Stops polling a source and its descendants, and takes them out of the catalog. Their games stay. */
-async function retireSource(store: Store, sourceId: string, now: number): Promise<void> {
-  await syncChildSources(store, { parentId: sourceId, specs: [], canRetire: true }, now);
+async function retireSource(store: Store, sourceId: string): Promise<void> {
+  for (const childId of (await readActiveChildren(store, sourceId)).keys())
+    await retireSource(store, childId);
   await store.db.runTransaction(async (transaction) => {
     const snapshot = await readSnapshot(store, sourceId, transaction);
     transaction.update(store.sources.doc(sourceId), {
@@ -47,13 +59,7 @@ export async function syncChildSources(
   { parentId, specs, canRetire }: ChildSources,
   now: number,
 ): Promise<void> {
-  const { docs } = await store.sources.where('parentId', '==', parentId).get();
-  const activeSpecs = new Map(
-    docs
-      .map((document) => document.data())
-      .filter((source) => !source.isRetired)
-      .map(({ spec }) => [spec.id, spec]),
-  );
+  const activeSpecs = await readActiveChildren(store, parentId);
 
   const changedSpecs = specs.filter((spec) => !isEqual(spec, activeSpecs.get(spec.id)));
   if (changedSpecs.length > 0) {
@@ -74,6 +80,6 @@ export async function syncChildSources(
     specs.every(({ id }) => activeSpecs.has(id));
   if (!canRetire || isTruncated) return;
   for (const sourceId of activeSpecs.keys()) {
-    if (!specs.some(({ id }) => id === sourceId)) await retireSource(store, sourceId, now);
+    if (!specs.some(({ id }) => id === sourceId)) await retireSource(store, sourceId);
   }
 }
