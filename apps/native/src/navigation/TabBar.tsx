@@ -1,5 +1,6 @@
-import { colors, layout, spacing } from '@cutline/design-tokens';
+import { applyAlpha, colors, layout, spacing } from '@cutline/design-tokens';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Icon, type IconName } from '../ui/Icon';
@@ -8,6 +9,7 @@ import { Touchable } from '../ui/Touchable';
 import type { TabParamList } from './routes';
 
 const MAX_WIDTH = 420;
+const FADE_COLORS = [applyAlpha(colors.background, 0), colors.background] as const;
 
 const TABS: Record<keyof TabParamList, { label: string; icon: IconName; selectedIcon: IconName }> =
   {
@@ -25,37 +27,44 @@ function buildChamferedPath(width: number, height: number): string {
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const width = Math.min(useWindowDimensions().width - 2 * layout.gutter, MAX_WIDTH);
   return (
-    <View role="tablist" style={[styles.bar, { width, bottom: insets.bottom + spacing.xs }]}>
-      <View aria-hidden style={StyleSheet.absoluteFill}>
-        <Svg width={width} height={layout.tabBarHeight}>
-          <Path
-            d={buildChamferedPath(width, layout.tabBarHeight)}
-            fill={colors.background}
-            stroke={colors.borderStrong}
-          />
-        </Svg>
+    <>
+      <LinearGradient
+        colors={FADE_COLORS}
+        locations={[0, 0.6]}
+        style={[styles.fade, { height: insets.bottom + layout.tabBarHeight + spacing.xl }]}
+      />
+      <View role="tablist" style={[styles.bar, { width, bottom: insets.bottom + spacing.xs }]}>
+        <View aria-hidden style={StyleSheet.absoluteFill}>
+          <Svg width={width} height={layout.tabBarHeight}>
+            <Path
+              d={buildChamferedPath(width, layout.tabBarHeight)}
+              fill={colors.background}
+              stroke={colors.borderStrong}
+            />
+          </Svg>
+        </View>
+        {state.routes.map((route, index) => {
+          const { label, icon, selectedIcon } = TABS[route.name as keyof TabParamList];
+          const isSelected = index === state.index;
+          const color = isSelected ? colors.accent : colors.textMuted;
+          return (
+            <Touchable
+              key={route.key}
+              role="tab"
+              label={label}
+              aria-selected={isSelected}
+              onPress={() => navigation.navigate(route.name)}
+              style={styles.tab}
+            >
+              <Icon name={isSelected ? selectedIcon : icon} size={22} color={color} />
+              <Text variant="label" color={color} style={styles.label}>
+                {label}
+              </Text>
+            </Touchable>
+          );
+        })}{' '}
       </View>
-      {state.routes.map((route, index) => {
-        const { label, icon, selectedIcon } = TABS[route.name as keyof TabParamList];
-        const isSelected = index === state.index;
-        const color = isSelected ? colors.accent : colors.textMuted;
-        return (
-          <Touchable
-            key={route.key}
-            role="tab"
-            label={label}
-            aria-selected={isSelected}
-            onPress={() => navigation.navigate(route.name)}
-            style={styles.tab}
-          >
-            <Icon name={isSelected ? selectedIcon : icon} size={22} color={color} />
-            <Text variant="label" color={color} style={styles.label}>
-              {label}
-            </Text>
-          </Touchable>
-        );
-      })}
-    </View>
+    </>
   );
 }
 
@@ -67,6 +76,7 @@ const styles = StyleSheet.create({
     height: layout.tabBarHeight,
     paddingHorizontal: spacing.xxs,
   },
+  fade: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
   tab: { flexGrow: 1, alignItems: 'center', gap: spacing.xxs },
   label: { letterSpacing: 0.3 },
 });

@@ -1,4 +1,6 @@
+import { spacing } from '@cutline/design-tokens';
 import { formatAge } from '@cutline/shared';
+import { StyleSheet } from 'react-native';
 import { useRefresh } from '../lib/cache/useRefresh';
 import { useDeviceTime } from '../lib/time';
 import { Button } from './Button';
@@ -16,9 +18,9 @@ interface FreshnessProps {
 export function Freshness({ receivedAt, checkedAt }: FreshnessProps) {
   const { now, zone } = useDeviceTime();
   const { refresh, isRefreshing } = useRefresh();
-  const leagueAge = checkedAt ? ` · League checked ${formatAge(checkedAt, now, zone)}` : '';
+  const leagueAge = checkedAt ? `\nLeague checked ${formatAge(checkedAt, now, zone)}` : '';
   return (
-    <Row>
+    <Row style={styles.row}>
       <Text
         variant="caption"
         style={sharedStyles.flexible}
@@ -33,3 +35,8 @@ export function Freshness({ receivedAt, checkedAt }: FreshnessProps) {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  // The button's touch target is taller than the text, and would otherwise widen the gaps around it.
+  row: { marginVertical: -spacing.xs },
+});

@@ -1,8 +1,14 @@
 import { colors, fonts, fontSizes } from '@cutline/design-tokens';
-import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { clamp } from 'es-toolkit/math';
+import {
+  Dimensions,
+  Text as NativeText,
+  StyleSheet,
+  type TextProps as NativeTextProps,
+} from 'react-native';
 
-/** Display type sits in tables and cards whose columns cannot grow. Prose scales further. */
-export const MAX_DISPLAY_FONT_SCALE = 1.3;
+/** Display type sits in columns, so it grows only as far as the screen's width allows. */
+export const MAX_DISPLAY_FONT_SCALE = clamp(Dimensions.get('window').width / 300, 1, 1.3);
 const MAX_PROSE_FONT_SCALE = 2;
 
 const variants = StyleSheet.create({

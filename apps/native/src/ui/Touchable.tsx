@@ -8,8 +8,8 @@ import {
 } from 'react-native';
 
 interface TouchableProps extends Omit<PressableProps, 'style'> {
-  /** Required, so that no control is silent to a screen reader. */
-  label: string;
+  /** Required, so that no control is silent to a screen reader. Null has it read the visible text. */
+  label: string | null;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -18,7 +18,7 @@ export function Touchable({ label, role = 'button', style, disabled, ...props }:
   return (
     <Pressable
       role={role}
-      aria-label={label}
+      aria-label={label ?? undefined}
       disabled={disabled}
       style={({ pressed }) => [styles.target, style, (pressed || disabled) && styles.dimmed]}
       {...props}

@@ -1,6 +1,6 @@
 import { colors, spacing } from '@cutline/design-tokens';
 import type { ReactNode } from 'react';
-import { StyleSheet, Switch, type AccessibilityProps } from 'react-native';
+import { Pressable, StyleSheet, Switch, type AccessibilityProps } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Column, Row, sharedStyles } from './layout';
 import { Text } from './Text';
@@ -42,7 +42,7 @@ export function ListRow({
 }: ListRowProps) {
   return (
     <Touchable
-      label={detail ? `${title}, ${detail}` : title}
+      label={null}
       disabled={isDisabled}
       style={[sharedStyles.panel, styles.row]}
       {...props}
@@ -67,11 +67,10 @@ export function CheckRow({
   return <ListRow role="checkbox" aria-checked={isChecked} trailing={checkbox} {...props} />;
 }
 
-export function InfoRow({ children, ...content }: RowContentProps & { children?: ReactNode }) {
+export function InfoRow(content: RowContentProps) {
   return (
     <Row gap="sm" style={[sharedStyles.panel, styles.row]}>
       <RowContent {...content} />
-      {children}
     </Row>
   );
 }
@@ -82,7 +81,16 @@ export function SwitchRow({
   ...content
 }: RowContentProps & { value: boolean; onChange: (value: boolean) => void }) {
   return (
-    <InfoRow {...content}>
+    <Row gap="sm" style={[sharedStyles.panel, styles.switchRow]}>
+      {/* The text extends the switch's touch target. A screen reader uses the switch itself. */}
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => onChange(!value)}
+        style={[sharedStyles.flexible, styles.row]}
+      >
+        <RowContent {...content} />
+      </Pressable>
       <Switch
         aria-label={content.title}
         value={value}
@@ -92,10 +100,11 @@ export function SwitchRow({
         ios_backgroundColor={colors.borderStrong}
         thumbColor={colors.text}
       />
-    </InfoRow>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: 56 },
+  switchRow: { paddingVertical: spacing.xxs },
 });

@@ -11,7 +11,7 @@ import { runWithAccountLock, useAccountStore } from './accountStore';
 import { sendPendingChanges } from './syncRequests';
 
 /** `isEnding` tells the user's own sign-out apart from a session that Firebase ended. */
-const useSession = create(() => ({ isExpired: false, isEnding: false }));
+const useSession = create(() => ({ hasUser: false, isExpired: false, isEnding: false }));
 
 export function useIsSessionExpired(): boolean {
   return useSession((session) => session.isExpired);
@@ -45,8 +45,9 @@ export function useSessionTracking(): void {
           useAccountStore.setState((state) => attachUser(state, describeUser(user), Date.now()));
 
         const isExpired = !user && storedUser !== null && !useSession.getState().isEnding;
-        useSession.setState({ isExpired });
-        if (isExpired) navigationRef.navigate('SignIn');
+        // A session that was already over at launch gets a banner, and does not block the day's games.
+        if (isExpired && useSession.getState().hasUser) navigationRef.navigate('SignIn');
+        useSession.setState({ isExpired, hasUser: user !== null });
       }),
     [auth, push, queryClient],
   );

@@ -1,6 +1,5 @@
 import { colors, spacing } from '@cutline/design-tokens';
 import {
-  describeGameAloud,
   describeKickoff,
   involvesTeam,
   SIDES,
@@ -55,11 +54,11 @@ function Connector({ from, to, isLit }: { from: BracketNode; to: BracketNode; is
 
 function BracketBox({ node, game, teamId }: { node: BracketNode; game: Game; teamId: string }) {
   const navigation = useAppNavigation();
-  const { now, today, zone } = useDeviceTime();
+  const { today, zone } = useDeviceTime();
   const { label, eventId } = node.slot;
   return (
     <Touchable
-      label={`Game ${label}, ${describeGameAloud(game, now, zone)}`}
+      label={null}
       onPress={() => navigation.push('GameDetail', { teamId, gameId: game.id, eventId })}
       style={[
         styles.positioned,

@@ -18,7 +18,6 @@ import type { EventViewProps } from './EventSchedule';
 
 /** Beyond this many rounds, later games are screens apart, so the tree can start at a later round. */
 const MAX_COMPACT_ROUNDS = 3;
-const GROUP_COLUMNS = [POINTS_COLUMN, ...RECORD_COLUMNS, ...GOAL_COLUMNS];
 
 function GroupTable({ detail, teamId, group }: EventViewProps & { group: EventGroup }) {
   const { rows } = buildGroupTable(group, detail);
@@ -31,7 +30,8 @@ function GroupTable({ detail, teamId, group }: EventViewProps & { group: EventGr
       <LeagueTable
         rows={rows}
         names={names}
-        columns={hasPointsOnly ? [POINTS_COLUMN] : GROUP_COLUMNS}
+        keyColumns={[POINTS_COLUMN, ...(hasPointsOnly ? [] : RECORD_COLUMNS)]}
+        detailColumns={hasPointsOnly ? [] : GOAL_COLUMNS}
         highlightedTeamId={teamId}
       />
     </>

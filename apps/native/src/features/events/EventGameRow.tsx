@@ -1,12 +1,5 @@
 import { colors, spacing } from '@cutline/design-tokens';
-import {
-  describeField,
-  describeGameAloud,
-  describeKickoff,
-  describeStatus,
-  SIDES,
-  type Game,
-} from '@cutline/shared';
+import { describeField, describeKickoff, describeStatus, SIDES, type Game } from '@cutline/shared';
 import { StyleSheet } from 'react-native';
 import { useDeviceTime } from '../../lib/time';
 import { useAppNavigation } from '../../navigation/routes';
@@ -20,7 +13,7 @@ export function EventGameRow({ game, teamId }: { game: Game; teamId: string }) {
   const { now, today, zone } = useDeviceTime();
   return (
     <Touchable
-      label={describeGameAloud(game, now, zone)}
+      label={null}
       onPress={() =>
         navigation.push('GameDetail', {
           teamId,

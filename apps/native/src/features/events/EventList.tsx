@@ -1,5 +1,5 @@
 import { colors } from '@cutline/design-tokens';
-import { formatCount, formatDateRange, type TournamentEvent } from '@cutline/shared';
+import { formatDateRange, type TournamentEvent } from '@cutline/shared';
 import { useQueries } from '@tanstack/react-query';
 import { sortBy, uniqBy } from 'es-toolkit/array';
 import { useRuntime } from '../../lib/runtime';
@@ -41,7 +41,7 @@ function EventCard({ event, teamId }: { event: TournamentEvent; teamId: string }
   const dates = formatDateRange(event.startDate, event.endDate);
   return (
     <Touchable
-      label={[event.name, event.division, dates, progress.label].join(', ')}
+      label={null}
       onPress={() => navigation.push('EventDetail', { teamId, eventId: event.id })}
     >
       <OutlinedCard label={dates} color={colors.tournament}>
@@ -52,9 +52,7 @@ function EventCard({ event, teamId }: { event: TournamentEvent; teamId: string }
               {event.name}
             </Text>
             <Text variant="caption">
-              {[event.division, event.location, formatCount(event.teamIds.length, 'team')]
-                .filter(Boolean)
-                .join(' · ')}
+              {[event.division, event.location].filter(Boolean).join(' · ')}
             </Text>
           </Column>
           <Icon name="chevron-forward" />

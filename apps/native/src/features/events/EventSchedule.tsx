@@ -9,7 +9,7 @@ import {
   type Game,
 } from '@cutline/shared';
 import { groupBy, partition } from 'es-toolkit/array';
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Collapsible from 'react-native-collapsible';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -38,6 +38,8 @@ function EventDay({ detail, teamId, title, games, isInitiallyExpanded }: EventDa
   const now = useDeviceTime((time) => time.now);
   const isMotionReduced = useReducedMotion();
   const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
+  // Collapsible measures its content only when it opens, so it has to mount closed.
+  const isCollapsed = !useDeferredValue(isExpanded, false);
   const [isShowingAll, setIsShowingAll] = useState(false);
   const [ownGames, otherGames] = partition(games, (game) => involvesTeam(game, teamId));
   const summary =
@@ -60,8 +62,8 @@ function EventDay({ detail, teamId, title, games, isInitiallyExpanded }: EventDa
         <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} />
       </Touchable>
       <Collapsible
-        collapsed={!isExpanded}
-        renderChildrenCollapsed={isExpanded}
+        collapsed={isCollapsed}
+        renderChildrenCollapsed={false}
         duration={isMotionReduced ? 0 : motion.durationMs}
       >
         <Column gap="sm" style={styles.games}>

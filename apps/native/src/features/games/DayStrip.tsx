@@ -12,7 +12,7 @@ export interface GameDay {
 }
 
 interface DayButtonProps {
-  label: string;
+  spokenDetail: string;
   caption: string;
   figure: string;
   isSelected: boolean;
@@ -20,12 +20,19 @@ interface DayButtonProps {
   onPress: () => void;
 }
 
-function DayButton({ label, caption, figure, isSelected, hasClash, onPress }: DayButtonProps) {
+function DayButton({
+  spokenDetail,
+  caption,
+  figure,
+  isSelected,
+  hasClash,
+  onPress,
+}: DayButtonProps) {
   return (
     <Touchable
       role="radio"
       aria-checked={isSelected}
-      label={label}
+      label={`${caption} ${figure} ${spokenDetail}`}
       onPress={onPress}
       style={styles.day}
     >
@@ -71,7 +78,7 @@ export function DayStrip({ days, today, selectedDate, onSelect }: DayStripProps)
         keyExtractor={({ date }) => date}
         ListHeaderComponent={
           <DayButton
-            label="All days"
+            spokenDetail="upcoming games"
             caption="Days"
             figure="All"
             isSelected={selectedDate === undefined}
@@ -80,7 +87,7 @@ export function DayStrip({ days, today, selectedDate, onSelect }: DayStripProps)
         }
         renderItem={({ item: { date, gameCount, hasClash } }) => (
           <DayButton
-            label={`${formatDate(date, 'long')}, ${formatCount(gameCount, 'game')}${hasClash ? ', has a clash' : ''}`}
+            spokenDetail={`${formatDate(date, 'month')}, ${formatCount(gameCount, 'game')}${hasClash ? ', has a clash' : ''}`}
             caption={date === today ? 'Today' : formatDate(date, 'shortWeekday')}
             figure={formatDate(date, 'day')}
             isSelected={date === selectedDate}

@@ -1,14 +1,7 @@
 import { colors, spacing } from '@cutline/design-tokens';
-import {
-  describeField,
-  describeGameAloud,
-  getTeamIds,
-  type Game,
-  type Venue,
-} from '@cutline/shared';
+import { describeField, getTeamIds, type Game, type Venue } from '@cutline/shared';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { useDeviceTime } from '../../lib/time';
 import { useAppNavigation } from '../../navigation/routes';
 import { Icon } from '../../ui/Icon';
 import { Column, Row } from '../../ui/layout';
@@ -40,22 +33,15 @@ export const GameCard = memo(function GameCard({
   showsFollows,
 }: GameCardProps) {
   const navigation = useAppNavigation();
-  const { now, zone } = useDeviceTime();
   const weather = useGameWeather(game, venues);
   const follows = useFollows().filter(
     (follow) => showsFollows && getTeamIds(game).includes(follow.teamId),
   );
   const hasTags = follows.length > 0 || hasMoved || hasClash || weather.status !== 'NONE';
-  const spokenParts = [
-    describeGameAloud(game, now, zone),
-    ...follows.map(({ label }) => label),
-    hasMoved && 'Moved',
-    hasClash && 'Clash',
-  ];
 
   return (
     <Touchable
-      label={spokenParts.filter(Boolean).join(', ')}
+      label={null}
       onPress={() => navigation.push('GameDetail', { teamId, gameId: game.id })}
     >
       <Matchup game={game} teamId={teamId}>

@@ -94,7 +94,7 @@ function TeamSide({
   );
   if (!onPressTeam || !teamId) return <View style={styles.side}>{content}</View>;
   return (
-    <Touchable label={`Open ${name}`} onPress={() => onPressTeam(teamId)} style={styles.side}>
+    <Touchable label={null} onPress={() => onPressTeam(teamId)} style={styles.side}>
       {content}
     </Touchable>
   );
@@ -119,7 +119,7 @@ export function Matchup({ game, teamId, onPressTeam, children }: MatchupProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.xxs },
+  row: { flexDirection: 'row', gap: spacing.xs },
   side: { flex: 1, alignItems: 'center', justifyContent: 'flex-start', gap: spacing.xxs },
   hero: { maxWidth: '46%', alignItems: 'center', justifyContent: 'center', gap: spacing.xxs },
 });

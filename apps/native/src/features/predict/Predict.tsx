@@ -69,7 +69,7 @@ function PredictContent({ standings, teamId }: { standings: Standings; teamId: s
       {view === 'picks' ? (
         <PickList standings={standings} teamId={teamId} />
       ) : (
-        <ScreenScrollView>
+        <ScreenScrollView tabIndex={0}>
           {outlook ? <WhatWeNeed outlook={outlook} hasPlayoffs={hasPlayoffs} /> : <LoadingState />}
         </ScreenScrollView>
       )}

@@ -50,7 +50,7 @@ export function ProjectedTable({
     <LeagueTable
       rows={buildTable(teams, games, picks)}
       names={names}
-      columns={[moveColumn, POINTS_COLUMN, MAX_POINTS_COLUMN, ...RECORD_COLUMNS.slice(0, 1)]}
+      keyColumns={[moveColumn, POINTS_COLUMN, MAX_POINTS_COLUMN, ...RECORD_COLUMNS.slice(0, 1)]}
       highlightedTeamId={teamId}
       playoffSpots={conference.playoffSpots}
       getMarker={getMarker}

@@ -1,5 +1,6 @@
 import { applyAlpha, colors, spacing } from '@cutline/design-tokens';
-import { formatOrdinal, type TableRow } from '@cutline/shared';
+import type { TableRow } from '@cutline/shared';
+import { memoize } from 'es-toolkit/function';
 import { sumBy } from 'es-toolkit/math';
 import { memo, useCallback } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -16,6 +17,8 @@ const HEADER_HEIGHT = 38;
 const ROW_HEIGHT = 52;
 const MIN_NAME_WIDTH = 124;
 const EMPHASIS_COLORS = { primary: colors.accent, secondary: colors.text, none: colors.textMuted };
+
+const getRowTint = memoize((name: string) => applyAlpha(getTeamColor(name), 0.07));
 
 export interface RowMarker {
   icon: IconName;
@@ -46,10 +49,7 @@ const NameCell = memo(function NameCell({
   height,
   onPress,
 }: NameCellProps) {
-  const teamColor = getTeamColor(name);
-  const label = [formatOrdinal(position), name, marker?.description, spokenFigures]
-    .filter(Boolean)
-    .join(', ');
+  const label = [position, name, marker?.description, spokenFigures].filter(Boolean).join(', ');
   return (
     <Touchable
       label={label}
@@ -57,7 +57,7 @@ const NameCell = memo(function NameCell({
       style={[
         styles.row,
         styles.nameCell,
-        { height, backgroundColor: applyAlpha(teamColor, 0.07) },
+        { height, backgroundColor: getRowTint(name) },
         isHighlighted && styles.highlighted,
       ]}
     >
@@ -104,18 +104,21 @@ const FigureCell = memo(function FigureCell({
 interface LeagueTableProps<Row> {
   rows: readonly Row[];
   names: ReadonlyMap<string, string>;
-  columns: readonly TableColumn<Row>[];
+  keyColumns: readonly TableColumn<Row>[];
+  /** Reached by scrolling, unless every column fits. */
+  detailColumns?: readonly TableColumn<Row>[];
   highlightedTeamId: string;
   /** Draws the cut line below this many rows. */
   playoffSpots?: number;
   getMarker?: (row: Row) => RowMarker | undefined;
 }
 
-/** Position and name stay fixed. As many whole columns as fit are in view, and the rest scroll. */
+/** Position and name stay fixed while the figures scroll. */
 export function LeagueTable<Row extends TableRow>({
   rows,
   names,
-  columns,
+  keyColumns,
+  detailColumns = [],
   highlightedTeamId,
   playoffSpots = 0,
   getMarker,
@@ -123,10 +126,13 @@ export function LeagueTable<Row extends TableRow>({
   const navigation = useAppNavigation();
   const scale = Math.max(1, Math.min(useWindowDimensions().fontScale, MAX_DISPLAY_FONT_SCALE));
   const availableWidth = useContentWidth() - MIN_NAME_WIDTH;
+  const columns = [...keyColumns, ...detailColumns];
   const columnEdges = columns.map(
     (_, index) => scale * sumBy(columns.slice(0, index + 1), ({ width }) => width),
   );
-  const visibleCount = columnEdges.filter((edge) => edge <= availableWidth).length;
+  const fittingCount = columnEdges.filter((edge) => edge <= availableWidth).length;
+  const visibleCount =
+    fittingCount === columns.length ? fittingCount : Math.min(fittingCount, keyColumns.length);
   const rowHeight = ROW_HEIGHT * scale;
   const openTeam = useCallback(
     (teamId: string) => navigation.push('TeamDetail', { teamId }),
@@ -184,7 +190,7 @@ export function LeagueTable<Row extends TableRow>({
                 testID={`figures-${row.teamId}`}
                 style={[
                   styles.row,
-                  { height: rowHeight },
+                  { height: rowHeight, backgroundColor: getRowTint(names.get(row.teamId) ?? '') },
                   row.teamId === highlightedTeamId && styles.highlighted,
                 ]}
               >

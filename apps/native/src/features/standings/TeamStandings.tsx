@@ -69,13 +69,11 @@ function StandingsContent({ standings, team }: { standings: CachedStandings; tea
   const rows = isLeagueOrder
     ? leagueOrder.flatMap((teamId) => standings.rows.filter((row) => row.teamId === teamId))
     : standings.rows;
-  const columns = [
+  const keyColumns = [
     POINTS_COLUMN,
     MAX_POINTS_COLUMN,
     ...buildChanceColumns(playoffSpots),
     ...(isLeagueOrder ? [POINTS_PER_GAME_COLUMN] : []),
-    ...RECORD_COLUMNS,
-    ...GOAL_COLUMNS,
   ];
 
   return (
@@ -103,7 +101,8 @@ function StandingsContent({ standings, team }: { standings: CachedStandings; tea
       <LeagueTable
         rows={rows}
         names={names}
-        columns={columns}
+        keyColumns={keyColumns}
+        detailColumns={[...RECORD_COLUMNS, ...GOAL_COLUMNS]}
         highlightedTeamId={team.id}
         playoffSpots={playoffSpots}
         getMarker={(row) => getQualificationMarker(row, playoffSpots)}

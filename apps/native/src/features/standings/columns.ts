@@ -61,14 +61,14 @@ export function buildChanceColumns(playoffSpots: number): TableColumn<StandingRo
     {
       header: '%1st',
       spokenName: 'chance of first',
-      width: 48,
+      width: 46,
       format: formatFirstChance,
       emphasis: 'secondary',
     },
     {
       header: '%Playoff',
       spokenName: 'playoff chance',
-      width: 58,
+      width: 62,
       format: (row) => formatPlayoffChance(row, playoffSpots),
       emphasis: 'secondary',
     },

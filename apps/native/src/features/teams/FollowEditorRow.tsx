@@ -32,7 +32,7 @@ export function FollowEditorRow({
             variant="secondary"
             icon="pricetag-outline"
             label={follow.label ?? 'Label'}
-            spokenLabel={`Label ${title}`}
+            spokenLabel={[`Label ${title}`, follow.label].filter(Boolean).join(': ')}
             onPress={() => navigation.navigate('TeamLabel', { teamId: follow.teamId })}
           />
         </Column>

@@ -8,6 +8,7 @@ import { IconButton } from '../../ui/Button';
 import { Screen } from '../../ui/Screen';
 import { useScrollProps } from '../../ui/scrolling';
 import { SyncBanner } from '../account/SyncBanner';
+import { WeatherAttribution } from '../weather/WeatherAttribution';
 import { FollowedFreshness } from './FollowedFreshness';
 import { FollowEditorRow } from './FollowEditorRow';
 import { moveFollow, useFollows } from './follows';
@@ -83,6 +84,7 @@ export function MyTeamsScreen() {
           />
         )}
         <FollowedFreshness />
+        {hasTeams && !isEditing && <WeatherAttribution />}
       </Animated.ScrollView>
     </Screen>
   );

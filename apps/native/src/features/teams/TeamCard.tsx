@@ -70,7 +70,7 @@ interface TeamCardProps {
 }
 
 export function TeamCard({ follow, schedule, hasFailed, onPress }: TeamCardProps) {
-  const { now, today, zone } = useDeviceTime();
+  const { now, today } = useDeviceTime();
   if (!schedule?.overview) return <UnavailableTeamCard schedule={schedule} hasFailed={hasFailed} />;
 
   const { team, conference, standing, leagueRank, isSeasonEnded } = schedule.overview;
@@ -81,22 +81,10 @@ export function TeamCard({ follow, schedule, hasFailed, onPress }: TeamCardProps
   const noGameMessage = isSeasonEnded
     ? 'Season ended. Tap to find this season’s team.'
     : 'No upcoming games';
-  const spokenGame = nextGame
-    ? `Next: ${describeKickoff(nextGame, today, zone)} ${describeOpponent(nextGame, team.id)}, ${describeField(nextGame)}`
-    : noGameMessage;
-  const spokenLabel = [
-    name,
-    follow.label,
-    describeConference(conference),
-    rankDifference ?? formatOrdinal(standing.rank),
-    spokenGame,
-  ]
-    .filter(Boolean)
-    .join(', ');
 
   return (
     <View style={[styles.card, { borderLeftColor: color }]}>
-      <Touchable label={spokenLabel} onPress={onPress}>
+      <Touchable label={null} onPress={onPress}>
         <Column gap="xs" style={styles.section}>
           <Row gap="sm">
             <TeamBadge name={team.name} crestUrl={team.crestUrl} size={44} />
