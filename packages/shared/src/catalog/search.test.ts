@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { buildSearchIndex, searchTeams } from './search';
+import { buildSearchIndex, createTeamSearch } from './search';
 
 const index = buildSearchIndex({
   conferences: [
@@ -52,5 +52,11 @@ test.each([
   ['texas', ['atletico-boys', 'bay-girls', 'atletico-girls']],
   ['(.*', []],
 ])('"%s" finds %o', (query, expectedIds) => {
-  expect(searchTeams(index, query).map(({ team }) => team.id)).toEqual(expectedIds);
+  expect(createTeamSearch(index)(query).map(({ team }) => team.id)).toEqual(expectedIds);
+});
+
+test('typing and deleting give the same results as fresh searches', () => {
+  const search = createTeamSearch(index);
+  for (const query of ['t', 'texas', 'texas under', 'texas under 15', 'texas', 'bay'])
+    expect(search(query)).toEqual(createTeamSearch(index)(query));
 });

@@ -44,27 +44,46 @@ export function buildSearchIndex({
     const conference = conferencesById.get(team.conferenceId);
     if (!conference) return [];
     const name = normalizeText(team.name);
-    const nameWords = ` ${name} ${normalizeClubName(team.clubName)}${listBirthYears(name)}`;
+    // `join` makes a flat string. A concatenation would be flattened during the first keystroke.
+    const nameWords = ['', name, normalizeClubName(team.clubName), listBirthYears(name)].join(' ');
     return { team, conference, nameWords, conferenceWords: getConferenceWords(conference) };
   });
 }
 
-/** Finds the teams in which every word of `query` starts a word. Name matches rank first. */
-export function searchTeams(index: readonly SearchEntry[], query: string): SearchEntry[] {
-  const words = normalizeText(query)
-    .replace(/\b(?:u|under) (\d{1,2})\b/g, 'u$1')
-    .split(' ')
-    .filter(Boolean);
-  if (words.length === 0) return [];
-  const prefixes = words.map((word) => ` ${word}`);
-  return index
-    .filter(({ nameWords, conferenceWords }) =>
-      prefixes.every((prefix) => nameWords.includes(prefix) || conferenceWords.includes(prefix)),
-    )
-    .map((entry) => ({
-      entry,
-      nameMatchCount: prefixes.filter((prefix) => entry.nameWords.includes(prefix)).length,
-    }))
-    .sort((first, second) => second.nameMatchCount - first.nameMatchCount)
-    .map(({ entry }) => entry);
+/** Counts the prefixes that only the conference matches. Returns null if any matches nothing. */
+function countConferenceWords(
+  { nameWords, conferenceWords }: SearchEntry,
+  prefixes: readonly string[],
+): number | null {
+  let count = 0;
+  for (const prefix of prefixes) {
+    if (nameWords.includes(prefix)) continue;
+    if (!conferenceWords.includes(prefix)) return null;
+    count += 1;
+  }
+  return count;
+}
+
+/**
+ * Creates a search for the teams in which every word of a query starts a word. Name matches rank
+ * first. A query that extends the previous one searches only the previous matches.
+ */
+export function createTeamSearch(index: readonly SearchEntry[]): (query: string) => SearchEntry[] {
+  let previous = { text: '', matches: index };
+
+  return (query) => {
+    const text = normalizeText(query).replace(/\b(?:u|under) (\d{1,2})\b/g, 'u$1');
+    if (text === '') return [];
+    const prefixes = text.split(' ').map((word) => ` ${word}`);
+    const matches: SearchEntry[] = [];
+    const matchesByRank = Array.from({ length: prefixes.length + 1 }, (): SearchEntry[] => []);
+    for (const entry of text.startsWith(previous.text) ? previous.matches : index) {
+      const rank = countConferenceWords(entry, prefixes);
+      if (rank === null) continue;
+      matches.push(entry);
+      matchesByRank[rank]?.push(entry);
+    }
+    previous = { text, matches };
+    return ([] as SearchEntry[]).concat(...matchesByRank);
+  };
 }

@@ -38,7 +38,7 @@ export function parseSlotSource(text: string, { groups, slots }: BracketStructur
   const normalized = normalizeText(text);
 
   const gameLabel = GAME_SOURCE.exec(normalized)?.[3];
-  const slot = gameLabel && slots.find(({ label }) => normalizeText(label) === gameLabel);
+  const slot = gameLabel && slots.find(({ label }) => label.toLowerCase() === gameLabel);
   if (slot) return { type: normalized.startsWith('w') ? 'WINNER' : 'LOSER', slot };
 
   for (const pattern of GROUP_SOURCES) {

@@ -11,6 +11,7 @@ import type { Outcome } from '../model/game';
 import type { ConferenceGame, StandingRow } from '../model/standings';
 import { getQualification, type Qualification } from '../standings/clinching';
 import { simulateStandings, type StandingsInput } from '../standings/computeStandings';
+import { OUTCOMES } from '../standings/simulation';
 import { buildTable } from '../standings/table';
 import type { Task } from '../task';
 import { getEndOfWeek } from '../time/zones';
@@ -49,30 +50,29 @@ export interface Outlook {
   keyGames: KeyGame[];
 }
 
-interface Estimate<Key> {
-  key: Key;
+interface Estimate {
+  key: number;
   chance: number;
   runCount: number;
 }
 
-/** Averages `shares` over the runs that have the same entry in `keys`. */
-function estimateChances<Key>(keys: ArrayLike<Key>, shares: Float64Array): Estimate<Key>[] {
-  const totals = new Map<Key, { shareSum: number; runCount: number }>();
-  shares.forEach((share, run) => {
-    const key = keys[run] as Key;
-    const total = totals.get(key);
-    if (total) {
-      total.shareSum += share;
-      total.runCount += 1;
-    } else {
-      totals.set(key, { shareSum: share, runCount: 1 });
-    }
-  });
-  return [...totals].map(([key, { shareSum, runCount }]) => ({
+/** Averages `shares` over the runs that have the same entry in `keys`. The result is in key order. */
+function estimateChances(
+  keys: Uint8Array | Int32Array,
+  shares: Float64Array,
+  keyCount: number,
+): Estimate[] {
+  const shareSums = new Float64Array(keyCount);
+  const runCounts = new Int32Array(keyCount);
+  for (let run = 0; run < keys.length; run++) {
+    shareSums[keys[run]!]! += shares[run]!;
+    runCounts[keys[run]!]!++;
+  }
+  return Array.from(runCounts, (runCount, key) => ({
     key,
     runCount,
-    chance: (100 * shareSum) / runCount,
-  }));
+    chance: (100 * shareSums[key]!) / runCount,
+  })).filter(({ runCount }) => runCount > 0);
 }
 
 /**
@@ -80,9 +80,9 @@ function estimateChances<Key>(keys: ArrayLike<Key>, shares: Float64Array): Estim
  * of those points, so their averages stay the same and lose most of their noise.
  */
 function controlForOwnPoints(
-  points: Uint16Array,
+  points: Int32Array,
   shares: Float64Array,
-  estimates: readonly Estimate<number>[],
+  estimates: readonly Estimate[],
 ) {
   const expectedShares = new Map(estimates.map(({ key, chance }) => [key, chance / 100]));
   const meanShare = shares.reduce((sum, share) => sum + share, 0) / shares.length;
@@ -96,7 +96,7 @@ function controlForOwnPoints(
 
 function toKeyGame(
   game: ConferenceGame,
-  estimates: Estimate<Outcome>[],
+  estimates: Estimate[],
   shareVariance: number,
 ): KeyGame | null {
   const [best, , worst] = [...estimates].sort((first, second) => second.chance - first.chance);
@@ -105,7 +105,12 @@ function toKeyGame(
     100 * Math.sqrt(shareVariance / best.runCount + shareVariance / worst.runCount);
   const noise = MIN_SWING_STANDARD_ERRORS * standardError;
   if (best.chance - worst.chance <= Math.max(noise, MIN_SWING_PERCENT)) return null;
-  return { game, bestOutcome: best.key, bestChance: best.chance, worstChance: worst.chance };
+  return {
+    game,
+    bestOutcome: OUTCOMES[best.key]!,
+    bestChance: best.chance,
+    worstChance: worst.chance,
+  };
 }
 
 /** Returns the games in the first week that has any. `upcomingGames` must be chronological. */
@@ -119,24 +124,27 @@ function selectNextWeek(upcomingGames: readonly ConferenceGame[]): ConferenceGam
 /** Analyzes what `teamId` needs, from one simulation. Returns null when it is not in the table. */
 export function* computeOutlook(input: OutlookInput): Task<Outlook | null> {
   const { conference, teams, games, teamId, today, picks = {} } = input;
-  const { rows, simulation } = yield* simulateStandings(input);
+  const { rows, simulation } = yield* simulateStandings(input, teamId);
   const row = rows.find((candidate) => candidate.teamId === teamId);
   if (!row) return null;
 
   const spotCount = conference.playoffSpots || 1;
-  const { points, shares } = yield* simulation.computeTeamRuns(teamId, spotCount);
-  const estimatesByPoints = estimateChances(points, shares);
+  const points = simulation.getWatchedPoints();
+  const shares = simulation.watchedShares;
+  const estimateByOutcome = (game: ConferenceGame, runShares: Float64Array) =>
+    estimateChances(simulation.getOutcomeIndexes(game.id), runShares, OUTCOMES.length);
+  const estimatesByPoints = estimateChances(points, shares, row.maxPoints + 1);
   const { controlledShares, variance } = controlForOwnPoints(points, shares, estimatesByPoints);
 
   function buildScenarios(game: ConferenceGame): Scenario[] {
-    const estimates = estimateChances(simulation.getOutcomes(game.id), shares);
+    const estimates = estimateByOutcome(game, shares);
     return TEAM_RESULTS.map((result) => {
       const outcome = toOutcome(result, getSide(game, teamId));
       const table = buildTable(teams, games, { ...picks, [game.id]: outcome });
       const projectedRow = table.find((candidate) => candidate.teamId === teamId);
       return {
         result,
-        chance: estimates.find(({ key }) => key === outcome)?.chance ?? 0,
+        chance: estimates.find(({ key }) => OUTCOMES[key] === outcome)?.chance ?? 0,
         qualification: projectedRow ? getQualification(projectedRow, table, spotCount) : 'OPEN',
       };
     });
@@ -152,11 +160,7 @@ export function* computeOutlook(input: OutlookInput): Task<Outlook | null> {
   const keyGames: KeyGame[] = [];
   for (const game of selectNextWeek(upcomingGames)) {
     if (involvesTeam(game, teamId) || picks[game.id]) continue;
-    const keyGame = toKeyGame(
-      game,
-      estimateChances(simulation.getOutcomes(game.id), controlledShares),
-      variance,
-    );
+    const keyGame = toKeyGame(game, estimateByOutcome(game, controlledShares), variance);
     if (keyGame) keyGames.push(keyGame);
     yield;
   }
@@ -168,8 +172,7 @@ export function* computeOutlook(input: OutlookInput): Task<Outlook | null> {
     nextGame: nextGame ? { game: nextGame, scenarios: buildScenarios(nextGame) } : null,
     chancesByPoints: estimatesByPoints
       .filter(({ runCount }) => runCount >= MIN_RUNS_PER_POINTS_TOTAL)
-      .map(({ key, chance }) => ({ points: key, chance }))
-      .sort((first, second) => first.points - second.points),
+      .map(({ key, chance }) => ({ points: key, chance })),
     keyGames: keyGames
       .sort((first, second) => getSwing(second) - getSwing(first))
       .slice(0, MAX_KEY_GAMES),

@@ -30,13 +30,10 @@ function resolveChance(qualification: Qualification, simulatedChance = 0): numbe
 }
 
 /** Like `computeStandings`, and also returns the simulation for further analysis. */
-export function* simulateStandings({
-  conference,
-  teams,
-  games,
-  now,
-  picks = {},
-}: StandingsInput): Task<{ rows: StandingRow[]; simulation: Simulation }> {
+export function* simulateStandings(
+  { conference, teams, games, now, picks = {} }: StandingsInput,
+  watchedTeamId?: string,
+): Task<{ rows: StandingRow[]; simulation: Simulation }> {
   const members = teams.filter(
     ({ conferenceId = conference.id }) => conferenceId === conference.id,
   );
@@ -48,10 +45,14 @@ export function* simulateStandings({
 
   const table = buildTable(members, countedGames, picks);
   const openGames = countedGames.filter((game) => isRemaining(game) && !picks[game.id]);
-  const simulation = yield* simulateSeason({ table, openGames, seed: deriveSeed(countedGames) });
-  const firstChances = yield* simulation.computeChances(1);
-  const playoffChances =
-    conference.playoffSpots > 0 ? yield* simulation.computeChances(conference.playoffSpots) : null;
+  const simulation = yield* simulateSeason({
+    table,
+    openGames,
+    spotCount: conference.playoffSpots || 1,
+    seed: deriveSeed(countedGames),
+    watchedTeamId,
+  });
+  const playoffChances = conference.playoffSpots > 0 ? simulation.spotChances : null;
 
   const rows = table.map((row) => {
     const first = getQualification(row, table, 1);
@@ -59,7 +60,7 @@ export function* simulateStandings({
     return {
       conferenceId: conference.id,
       ...row,
-      pctFirst: resolveChance(first, firstChances.get(row.teamId)),
+      pctFirst: resolveChance(first, simulation.firstChances.get(row.teamId)),
       pctPlayoff: resolveChance(playoff, playoffChances?.get(row.teamId)),
       clinchedFirst: first === 'CLINCHED',
       eliminatedFirst: first === 'ELIMINATED',

@@ -22,8 +22,18 @@ export function toIsoInstant(instant: Instant): string {
   return new Date(instant).toISOString();
 }
 
+const MAX_CACHED_TIMES = 5000;
+const zonedTimes = new Map<string, DateTime>();
+
+/** Memoized, because each conversion calls into Intl, which on a phone crosses to native code. */
 export function toZonedTime(instant: Instant, zone: string): DateTime {
-  return DateTime.fromMillis(new Date(instant).getTime(), { zone, locale: 'en-US' });
+  const key = `${instant} ${zone}`;
+  const time =
+    zonedTimes.get(key) ??
+    DateTime.fromMillis(new Date(instant).getTime(), { zone, locale: 'en-US' });
+  if (zonedTimes.size >= MAX_CACHED_TIMES) zonedTimes.clear();
+  zonedTimes.set(key, time);
+  return time;
 }
 
 /** Returns the calendar date (YYYY-MM-DD) of `instant` in `zone`. */
