@@ -141,6 +141,18 @@ test('a team ID that carries into a new conference shows only the new games', as
   ]);
 });
 
+test('a team that withdraws from its conference ends its season', async () => {
+  const harness = await createImportedHarness();
+  const [conference] = harness.season.conferences;
+  const withdrawnTeam = conference.teams.shift();
+  conference.games = conference.games.filter(
+    ({ home, away }) => home !== withdrawnTeam && away !== withdrawnTeam,
+  );
+  await harness.pollAll();
+  expect((await harness.getBody(GAMES_PATH)).teams).toMatchObject([{ isSeasonEnded: true }]);
+  expect((await harness.getBody(STANDINGS_PATH)).rows).toHaveLength(3);
+});
+
 test('a conference that leaves the listing ends its season, and can return', async () => {
   const conferences = [buildSmallConference(), buildSmallConference({ id: 2, age: 14 })];
   const harness = await createImportedHarness({ conferences });

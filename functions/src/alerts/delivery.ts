@@ -1,5 +1,5 @@
 import { getErrorMessage, MINUTE_MS } from '@cutline/shared';
-import { clamp, countBy, groupBy, uniq } from 'es-toolkit';
+import { countBy, groupBy, uniq } from 'es-toolkit';
 import { GrpcStatus, type QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { removeDeviceToken } from '../accounts/deviceTokens';
 import { readTeamSchedules } from '../league/teamSchedule';
@@ -86,18 +86,19 @@ function selectUndelivered({ outbox, pushes }: DeliveryPlan, results: PushResult
     const delivered = attempts
       .filter((push) => results.get(push) === 'SENT')
       .map(({ message }) => computeDigest(message.device.token));
-    return { ...item, deliveredTo: [...item.deliveredTo, ...delivered] };
+    return {
+      ...item,
+      failureCount: item.failureCount + 1,
+      deliveredTo: [...item.deliveredTo, ...delivered],
+    };
   });
 }
 
 function buildNextDocument(plan: DeliveryPlan, results: PushResults, now: number): OutboxDocument {
   if (plan.heldUntil !== null) return encodeOutbox(plan.outbox, plan.heldUntil, now);
   const pending = selectUndelivered(plan, results);
-  // The delay grows with the age of the newest item, which backs off exponentially.
-  const newestAgeMs = now - Math.max(0, ...pending.map(({ queuedAt }) => queuedAt));
-  const retryDelayMs = pending.some((item) => item.isHeld)
-    ? MIN_RETRY_DELAY_MS
-    : clamp(newestAgeMs / 4, MIN_RETRY_DELAY_MS, MAX_RETRY_DELAY_MS);
+  const failureCount = Math.min(...pending.map((item) => item.failureCount));
+  const retryDelayMs = Math.min(MIN_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS);
   return encodeOutbox({ ...plan.outbox, pending }, now + retryDelayMs, now);
 }
 

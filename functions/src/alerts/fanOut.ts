@@ -54,6 +54,7 @@ async function listRecipients(
         teamIds: follows.map((follow) => follow.id),
         queuedAt: now,
         isHeld: false,
+        failureCount: 0,
         deliveredTo: [],
       },
     }),

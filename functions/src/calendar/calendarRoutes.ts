@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { idSchema, LIMITS, shortenTeamName } from '@cutline/shared';
 import { Router, type Response } from 'express';
+import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
 import { authenticate } from '../api/authentication';
 import { ApiError, parseInput } from '../api/errors';
@@ -9,12 +10,19 @@ import { recordDemand } from '../pipeline/demand';
 import type { ApiServices } from '../services';
 import { buildCalendar } from './calendar';
 
+const CACHE_SIZE_BYTES = 32 * 1024 * 1024;
+
 const teamParamsSchema = z.object({ teamId: idSchema });
 const familyParamsSchema = z.object({ token: idSchema });
 
 export function createCalendarRoutes(services: ApiServices): Router {
   const { store, clock, links } = services;
   const router = Router();
+  // Calendar apps ask hourly for content that changes weekly.
+  const calendars = new LRUCache<string, Buffer>({
+    maxSize: CACHE_SIZE_BYTES,
+    sizeCalculation: ({ length }) => length,
+  });
 
   const toCalendarLink = (token: string | undefined) => ({
     url: token ? `${links.publicUrl}/calendar/family/${token}.ics` : null,
@@ -26,10 +34,10 @@ export function createCalendarRoutes(services: ApiServices): Router {
     schedules: TeamSchedule[],
   ): Promise<void> {
     await recordDemand(store, schedules, clock.now());
-    response
-      .set('Cache-Control', 'private, no-cache')
-      .type('text/calendar')
-      .send(buildCalendar(name, schedules));
+    const cacheKey = [name, ...schedules.map(({ version }) => version)].join();
+    const calendar = calendars.get(cacheKey) ?? Buffer.from(buildCalendar(name, schedules));
+    calendars.set(cacheKey, calendar);
+    response.set('Cache-Control', 'private, no-cache').type('text/calendar').send(calendar);
   }
 
   router.get('/calendar/teams/:teamId.ics', async (request, response) => {

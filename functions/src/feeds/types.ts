@@ -86,8 +86,15 @@ export interface EventSchedule extends ScheduleGames {
 
 export type Schedule = ConferenceSchedule | EventSchedule;
 
+interface Listing {
+  kind: 'listing';
+  children: SourceSpec[];
+  /** True when an invalid row may have been a child, so that no missing child is retired. */
+  isPartial?: boolean;
+}
+
 export interface SourceReading {
-  content: Schedule | { kind: 'listing'; children: SourceSpec[] };
+  content: Schedule | Listing;
   skipped: SkippedRow[];
   /** Set when the feed still responds but stopped updating at this time (epoch milliseconds). */
   frozenAt?: number;

@@ -8,8 +8,10 @@ import {
   type Venue,
 } from '@cutline/shared';
 import { mapValues, uniqBy } from 'es-toolkit';
+import { LRUCache } from 'lru-cache';
 import type { TeamDemand } from '../pipeline/demand';
 import { selectNewestGames } from '../pipeline/plan/membership';
+import { computeDigest } from '../store/digest';
 import { teamSliceSchema, type TeamDocument, type TeamSlice } from '../store/leagueDocuments';
 import { readDocuments } from '../store/operations';
 import { decodePayload } from '../store/payload';
@@ -22,10 +24,18 @@ interface GameLists {
 }
 
 /** A team's season across all of its sources. */
-export interface TeamSchedule extends GameLists, TeamDemand {
+interface TeamSeason extends GameLists {
   overview: TeamOverview;
   events: TournamentEvent[];
 }
+
+export interface TeamSchedule extends TeamSeason, TeamDemand {
+  /** A digest of the stored slices. */
+  version: string;
+}
+
+/** Decoding costs more than reading. The key is a digest of the content, so an entry is never stale. */
+const seasonsByVersion = new LRUCache<string, TeamSeason>({ max: 1000 });
 
 export function decodeSlices(document: TeamDocument | undefined): Record<string, TeamSlice> {
   return mapValues(document?.slices ?? {}, (payload) => decodePayload(teamSliceSchema, payload));
@@ -51,7 +61,7 @@ export function mergeGameLists(lists: readonly GameLists[]): GameLists {
 }
 
 /** Returns undefined for a team that was never a member of a conference. */
-function buildTeamSchedule(teamId: string, document: TeamDocument): TeamSchedule | undefined {
+function buildTeamSeason(document: TeamDocument): TeamSeason | undefined {
   const slices = Object.values(decodeSlices(document));
   const [main, ...others] = slices
     .flatMap(({ membership, conference, isRetired, games }) =>
@@ -76,9 +86,6 @@ function buildTeamSchedule(teamId: string, document: TeamDocument): TeamSchedule
   const otherConferences = others.filter(isCurrent).map((other) => other.conference);
 
   return {
-    teamId,
-    requestedAt: document.requestedAt,
-    sourceIds: Object.keys(document.slices),
     overview: {
       team,
       conference,
@@ -101,6 +108,17 @@ export async function readTeamSchedules(
   const documents = await readDocuments(teamIds.map((teamId) => store.teams.doc(teamId)));
   return teamIds.flatMap((teamId, index) => {
     const document = documents[index];
-    return (document && buildTeamSchedule(teamId, document)) ?? [];
+    if (!document) return [];
+    const version = computeDigest(Buffer.concat(Object.values(document.slices)));
+    const season = seasonsByVersion.get(version) ?? buildTeamSeason(document);
+    if (!season) return [];
+    seasonsByVersion.set(version, season);
+    return {
+      ...season,
+      teamId,
+      version,
+      requestedAt: document.requestedAt,
+      sourceIds: Object.keys(document.slices),
+    };
   });
 }

@@ -70,7 +70,13 @@ function writeTeams(
   const dependentSourceIds = new Set<string>();
 
   for (const { teamId, ownSlice, otherSlices } of teams) {
-    const slice = slices.get(teamId);
+    // A team that leaves its last conference keeps its final slice, so that its followers see "Season ended".
+    const hasLeftCatalog =
+      ownSlice?.membership &&
+      ![slices.get(teamId), ...otherSlices].some(
+        (candidate) => candidate?.membership && !candidate.isRetired,
+      );
+    const slice = hasLeftCatalog ? { ...ownSlice, isRetired: true } : slices.get(teamId);
     if (isEqual(slice, ownSlice)) continue;
     // Resetting `requestedAt` makes the team's next request mark a new source as followed too.
     const fields = {
@@ -155,7 +161,7 @@ export function importSchedule(store: Store, schedule: Schedule, now: number): P
     await queueAlerts(store, transaction, detectAlerts(plan, previous, now), now);
 
     // A source that returns from retirement needs its catalog entry and reminders back.
-    const wasRetired = teams.some((team) => team.ownSlice?.isRetired);
+    const wasRetired = teams.every((team) => team.ownSlice?.isRetired !== false);
     writeSnapshot(context, plan.snapshot, wasRetired ? undefined : previous, now);
     writeTeams(context, plan.snapshot, teams, now);
     writeVenues(context, plan.snapshot, previous);

@@ -21,13 +21,11 @@ export type PollOutcome = 'CHANGED' | 'UNCHANGED' | 'FAILED' | 'PAUSED';
 async function storeContent(
   store: Store,
   sourceId: string,
-  { content, skipped }: SourceReading,
+  { content }: SourceReading,
   now: number,
 ): Promise<Partial<SourceDocument>> {
   if (content.kind === 'listing') {
-    // An invalid game row says nothing about which conferences exist. Any other invalid row might.
-    const canRetire =
-      content.children.length > 0 && skipped.every((row) => row.gameId !== undefined);
+    const canRetire = content.children.length > 0 && !content.isPartial;
     await syncChildSources(store, { parentId: sourceId, specs: content.children, canRetire }, now);
     return {};
   }

@@ -33,6 +33,7 @@ const outboxItemSchema = z.object({
   teamIds: z.array(z.string()),
   queuedAt: z.number(),
   isHeld: z.boolean(),
+  failureCount: z.number(),
   /** Digests of the device tokens that already have this alert. */
   deliveredTo: z.array(z.string()),
 });

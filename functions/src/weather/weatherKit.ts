@@ -1,10 +1,4 @@
-import {
-  FORECAST_MARGIN_MS,
-  FORECAST_WINDOW_MS,
-  HOUR_MS,
-  toIsoInstant,
-  type ForecastHour,
-} from '@cutline/shared';
+import { FORECAST_WINDOW_MS, HOUR_MS, toIsoInstant, type ForecastHour } from '@cutline/shared';
 import { z } from 'zod';
 import { signAppleJwt, type AppleKey } from '../apple/jwt';
 
@@ -27,6 +21,9 @@ export interface WeatherKitSettings extends AppleKey {
 
 /** Well under the app's ten seconds, so that the last forecast still reaches it. */
 export const WEATHER_TIMEOUT_MS = 4_000;
+
+/** Keeps the chart of a game in progress complete. */
+const PAST_HOUR_COUNT = 4;
 
 const responseSchema = z.object({
   forecastHourly: z.object({
@@ -71,13 +68,13 @@ export function createWeatherKit(settings: WeatherKitSettings): WeatherProvider 
         { sub: serviceId },
         { id: `${teamId}.${serviceId}` },
       );
-      const currentHour = now - (now % HOUR_MS);
+      const start = now - (now % HOUR_MS) - PAST_HOUR_COUNT * HOUR_MS;
       const query = new URLSearchParams({
         dataSets: 'forecastHourly',
         timezone: timeZone,
-        hourlyStart: toIsoInstant(currentHour - FORECAST_MARGIN_MS),
-        // Without `hourlyEnd`, WeatherKit returns about 24 hours.
-        hourlyEnd: toIsoInstant(currentHour + FORECAST_WINDOW_MS),
+        hourlyStart: toIsoInstant(start),
+        // Without `hourlyEnd`, WeatherKit returns about 24 hours. Its limit is 240.
+        hourlyEnd: toIsoInstant(start + FORECAST_WINDOW_MS),
       });
       const response = await fetch(
         `${baseUrl}/api/v1/weather/en/${lat}/${lon}?${query.toString()}`,

@@ -90,7 +90,10 @@ export async function readRegion(
       },
     }),
   );
-  return { content: { kind: 'listing', children }, skipped: endpoints.skipped };
+  return {
+    content: { kind: 'listing', children, isPartial: endpoints.skipped.length > 0 },
+    skipped: endpoints.skipped,
+  };
 }
 
 export async function readTournament(
@@ -126,5 +129,8 @@ export async function readTournament(
       hostLocation: locateZip(details.zip)?.location ?? locateCity(city, stateCode),
     };
   });
-  return { content: { kind: 'listing', children }, skipped: endpoints.skipped };
+  return {
+    content: { kind: 'listing', children, isPartial: endpoints.skipped.length > 0 },
+    skipped: endpoints.skipped,
+  };
 }

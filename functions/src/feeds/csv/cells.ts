@@ -18,7 +18,7 @@ const UNAMBIGUOUS_DATE_FORMATS = [
 ];
 const TIME_FORMATS = ['H:mm', 'H:mm:ss', 'h:mma', 'h:mm:ssa', 'ha'];
 
-function isUnset(text: string): boolean {
+export function isUnset(text: string): boolean {
   return /^(?:tb[ad]|-|)$/i.test(text);
 }
 
@@ -109,7 +109,10 @@ const eventRowSchema = z.object({
     isUnset(text) ? null : text.replace(/^(?=\d+[a-z]?$)/i, 'Field '),
   ),
   address: textCell,
-  zip: defineOptionalCell('a US ZIP code', (text) => locateZip(text) ?? undefined),
+  zip: defineOptionalCell(
+    'a US ZIP code',
+    (text) => locateZip(text.replace(/\.0$/, '')) ?? undefined,
+  ),
 });
 export type EventRow = z.infer<typeof eventRowSchema>;
 

@@ -10,7 +10,7 @@ import type { EventRow } from './cells';
 import { isKnockoutRow, type ReportProblem } from './entrants';
 
 const GAME_OR_GROUP_REFERENCE =
-  /^(?:winner|loser|[wl]\d+$|\d+(?:st|nd|rd|th) (?:place )?(?:in )?(?:group|pool))/;
+  /^(?:winner\b|loser\b|[wl]\d+$|\d+(?:st|nd|rd|th) (?:place )?(?:in )?(?:group|pool))/;
 
 /** Reports the rows that contradict themselves or an earlier row. */
 export function checkRows(rows: readonly EventRow[], reportProblem: ReportProblem): void {

@@ -7,7 +7,7 @@ import {
   type Side,
 } from '@cutline/shared';
 import { createTeamMatcher } from '../teamMatching';
-import type { EventRow } from './cells';
+import { isUnset, type EventRow } from './cells';
 
 export type ReportProblem = (row: EventRow, problem: string) => void;
 
@@ -54,7 +54,7 @@ export function createEntrantResolver(
 
   return (row: EventRow, side: Side): Entrant | null => {
     const name = row[side];
-    if (isPlaceholderName(name)) return null;
+    if (isKnockoutRow(row) ? isPlaceholderName(name) : isUnset(name)) return null;
     const key = normalizeText(name) || name;
     const entrant = entrantsByName.get(key) ?? identifyTeam(row, side);
     entrantsByName.set(key, entrant);

@@ -15,7 +15,7 @@ const COLUMN_HEADERS = {
   group: ['group', 'pool'],
   round: ['round'],
   date: ['date'],
-  time: ['time', 'kickoff'],
+  time: ['time', 'kickoff', 'start', 'start time'],
   home: ['home', 'home team'],
   away: ['away', 'away team'],
   homeId: ['home id'],
@@ -90,6 +90,9 @@ function parseRecords(text: string): string[][] {
 
 function checkHeaders(headers: readonly string[], rowNumber: number): void {
   const columns = headers.map(findColumn);
+  const absentPrefixes = COLUMNS.filter((column) => !columns.includes(column)).flatMap((column) =>
+    COLUMN_HEADERS[column].map((name) => name.slice(0, 4)),
+  );
   const problems = [
     ...REQUIRED_COLUMNS.filter((column) => !columns.includes(column)).map(
       (column) => `the "${getColumnName(column)}" column is missing`,
@@ -97,10 +100,16 @@ function checkHeaders(headers: readonly string[], rowNumber: number): void {
     ...headers
       .filter((_, index) => columns[index] && columns.indexOf(columns[index]) !== index)
       .map((header) => `the "${header}" column appears twice`),
-    // A misspelled header would otherwise drop its whole column without a message.
+    // Other columns are ignored, but a misspelled header must not drop its column without a message.
     ...headers
-      .filter((header, index) => header && !columns[index] && !/^notes?\b/i.test(header))
-      .map((header) => `unknown column "${header}"; start its name with "Notes" to ignore it`),
+      .filter(
+        (header, index) =>
+          !columns[index] && absentPrefixes.includes(normalizeText(header).slice(0, 4)),
+      )
+      .map(
+        (header) =>
+          `unknown column "${header}"; correct it, or start its name with "Notes" to ignore it`,
+      ),
   ];
   if (problems.length > 0)
     throw new EventFileError(problems.map((problem) => `Row ${rowNumber}: ${problem}.`));

@@ -39,7 +39,11 @@ export function readSeason(
     return { type: 'mlsnext-conference', ...identity, conference };
   });
   return {
-    content: { kind: 'listing', children },
+    content: {
+      kind: 'listing',
+      children,
+      isPartial: file.skipped.some(({ row }) => /^(stage|bracket) /.test(row)),
+    },
     skipped: file.skipped,
     frozenAt: detectFreeze(file, now),
   };

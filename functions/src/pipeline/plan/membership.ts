@@ -1,6 +1,6 @@
 // A conference's schedule can include visitors from other conferences, and its published table
 // can be missing or incomplete. These functions decide which teams and games its table counts.
-import { getTeamIds, type Conference, type Game } from '@cutline/shared';
+import { compareStrings, getTeamIds, type Conference, type Game } from '@cutline/shared';
 import { countBy, uniqBy } from 'es-toolkit';
 import type { FeedTeam } from '../../feeds/types';
 import type { TeamSlice } from '../../store/leagueDocuments';
@@ -63,7 +63,7 @@ export function resolveMembership({
 /** Two sources can carry the same game. The copy that changed last is the current one. */
 export function selectNewestGames(games: readonly Game[]): Game[] {
   return uniqBy(
-    games.toSorted((first, second) => Date.parse(second.updatedAt) - Date.parse(first.updatedAt)),
+    games.toSorted((first, second) => compareStrings(second.updatedAt, first.updatedAt)),
     (game) => game.id,
   );
 }
