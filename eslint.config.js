@@ -34,11 +34,12 @@ export default defineConfig(
       eqeqeq: ['error', 'smart'],
       '@typescript-eslint/no-unused-vars': [
         'error',
-        { argsIgnorePattern: '^_', ignoreRestSiblings: true },
+        { argsIgnorePattern: '^_', varsIgnorePattern: '^_', ignoreRestSiblings: true },
       ],
     },
   },
   { files: ['apps/native/app.config.ts'], rules: { 'expo/no-dynamic-env-var': 'off' } },
+  { files: ['**/metro.config.js'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   forbidImports(['packages/**'], ['@cutline/*', 'node:*']),
   forbidImports(
     ['apps/**'],

@@ -19,13 +19,16 @@ import { hydratePicksStore } from './features/predict/picksStore';
 import { createRuntime, RuntimeContext, useRuntime } from './lib/runtime';
 import type { AppServices } from './lib/services';
 import { updateDeviceTime } from './lib/time';
+import { UnitsContext, useDeviceUnits } from './lib/units';
 import { RootNavigator } from './navigation/RootNavigator';
+import { Deferred } from './ui/Deferred';
 import { ToastHost } from './ui/ToastHost';
 
 void SplashScreen.preventAutoHideAsync();
 
 function AppContent() {
   const { clock } = useRuntime();
+  const units = useDeviceUnits();
   const { showBoundary } = useErrorBoundary();
   const [areFontsLoaded, fontError] = useFonts({
     BebasNeue_400Regular,
@@ -50,11 +53,15 @@ function AppContent() {
     setIsNavigationReady(true);
   };
   return (
-    <>
+    <UnitsContext value={units}>
       <RootNavigator onReady={handleReady} />
-      {isNavigationReady && <BackgroundTasks />}
+      {isNavigationReady && (
+        <Deferred>
+          <BackgroundTasks />
+        </Deferred>
+      )}
       <ToastHost />
-    </>
+    </UnitsContext>
   );
 }
 

@@ -1,6 +1,8 @@
 import { applyAlpha, colors, layout, spacing } from '@cutline/design-tokens';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { CommonActions } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
+import { useEffect } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Icon, type IconName } from '../ui/Icon';
@@ -9,6 +11,7 @@ import { Touchable } from '../ui/Touchable';
 import type { TabParamList } from './routes';
 
 const MAX_WIDTH = 420;
+const PRELOAD_INTERVAL_MS = 700;
 const FADE_COLORS = [applyAlpha(colors.background, 0), colors.background] as const;
 
 const TABS: Record<keyof TabParamList, { label: string; icon: IconName; selectedIcon: IconName }> =
@@ -24,7 +27,21 @@ function buildChamferedPath(width: number, height: number): string {
   return `M${chamfer},1H${width - chamfer}L${width - 1},${chamfer}V${height - chamfer}L${width - chamfer},${height - 1}H${chamfer}L1,${height - chamfer}V${chamfer}z`;
 }
 
+/** Renders the other tabs one by one after launch, so that the first tap on each is instant. */
+function usePreloadedTabs(navigation: BottomTabBarProps['navigation']): void {
+  useEffect(() => {
+    const timers = ['Games', 'Events', 'Settings'].map((name, index) =>
+      setTimeout(
+        () => navigation.dispatch(CommonActions.preload(name)),
+        PRELOAD_INTERVAL_MS * (index + 2),
+      ),
+    );
+    return () => timers.forEach(clearTimeout);
+  }, [navigation]);
+}
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  usePreloadedTabs(navigation);
   const width = Math.min(useWindowDimensions().width - 2 * layout.gutter, MAX_WIDTH);
   return (
     <>

@@ -87,7 +87,14 @@ export function Toolbar({ children }: { children: ReactNode }) {
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
   tint: { position: 'absolute', top: 0, left: 0, right: 0, height: 260 },
-  content: { flex: 1, width: '100%', maxWidth: layout.maxContentWidth, alignSelf: 'center' },
+  content: {
+    flex: 1,
+    width: '100%',
+    maxWidth: layout.maxContentWidth,
+    alignSelf: 'center',
+    // Stops the navigator's pointerEvents from being inherited, which restyles every view on a switch.
+    pointerEvents: 'auto',
+  },
   banner: { paddingHorizontal: layout.gutter, paddingTop: spacing.xs },
   toolbar: {
     gap: spacing.xs,

@@ -1,14 +1,14 @@
 import { colors, motion, spacing } from '@cutline/design-tokens';
-import { useEffect, useRef } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useReducedMotion,
-  useSharedValue,
-  withSequence,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { useReducedMotion, useSharedValue, withTiming } from 'react-native-reanimated';
 import { Text } from './Text';
+
+function Flash() {
+  const opacity = useSharedValue(useReducedMotion() ? 0 : 0.3);
+  useEffect(() => opacity.set(withTiming(0, { duration: motion.durationMs })), [opacity]);
+  return <Animated.View style={[StyleSheet.absoluteFill, styles.flash, { opacity }]} />;
+}
 
 /** A labeled figure that flashes once when its value changes. */
 export function StatTile({
@@ -20,26 +20,12 @@ export function StatTile({
   value: string;
   color?: string;
 }) {
-  const isMotionReduced = useReducedMotion();
-  const previousValue = useRef(value);
-  const flashOpacity = useSharedValue(0);
-  const flashStyle = useAnimatedStyle(() => ({ opacity: flashOpacity.get() }));
-
-  useEffect(() => {
-    if (previousValue.current !== value && !isMotionReduced) {
-      flashOpacity.set(
-        withSequence(
-          withTiming(0.3, { duration: 0 }),
-          withTiming(0, { duration: motion.durationMs }),
-        ),
-      );
-    }
-    previousValue.current = value;
-  }, [value, isMotionReduced, flashOpacity]);
+  const [shown, setShown] = useState({ value, hasChanged: false });
+  if (shown.value !== value) setShown({ value, hasChanged: true });
 
   return (
     <View accessible role="group" aria-label={`${label}: ${value}`} style={styles.tile}>
-      <Animated.View style={[StyleSheet.absoluteFill, styles.flash, flashStyle]} />
+      {shown.hasChanged && <Flash key={value} />}
       <Text variant="label" style={styles.label}>
         {label}
       </Text>

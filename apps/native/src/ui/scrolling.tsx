@@ -10,6 +10,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRefresh } from '../lib/cache/useRefresh';
+import { useProgressiveCount } from './Deferred';
 
 interface RefreshOption {
   canRefresh?: boolean;
@@ -40,12 +41,26 @@ export function ScreenScrollView({ canRefresh, ...props }: ScrollViewProps & Ref
   return <ScrollView {...useScrollProps({ canRefresh })} {...props} />;
 }
 
-export function ScreenList<Item>({ canRefresh, ...props }: FlatListProps<Item> & RefreshOption) {
+interface ScreenListProps<Item> extends FlatListProps<Item>, RefreshOption {
+  data: readonly Item[];
+}
+
+export function ScreenList<Item>({
+  canRefresh,
+  data,
+  initialNumToRender = 4,
+  ListFooterComponent,
+  ...props
+}: ScreenListProps<Item>) {
+  // FlatList starts on its next batches before the first one is painted, unless it has no more data.
+  const isFirstPass = useProgressiveCount(1, 0) === 0;
   return (
     <FlatList
-      initialNumToRender={5}
+      data={isFirstPass ? data.slice(0, initialNumToRender) : data}
+      ListFooterComponent={isFirstPass ? null : ListFooterComponent}
+      initialNumToRender={initialNumToRender}
       maxToRenderPerBatch={4}
-      windowSize={5}
+      windowSize={4}
       {...useScrollProps({ canRefresh })}
       {...props}
     />

@@ -1,5 +1,5 @@
 import { applyFollowEdits, DEFAULT_QUIET_HOURS } from '@cutline/shared';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { adoptAccount, attachUser, recordFollowEdits, SIGNED_OUT_STATE } from './accountState';
 

@@ -1,5 +1,6 @@
 import { compareStrings, formatAgeGroup, type Catalog } from '@cutline/shared';
 import { sortBy, uniq } from 'es-toolkit/array';
+import { memo } from 'react';
 import { SelectField } from '../../ui/fields/SelectField';
 import { Column } from '../../ui/layout';
 import { SectionHeader } from '../../ui/SectionHeader';
@@ -13,7 +14,7 @@ interface ConferencePickersProps {
   onChange: (selection: Selection) => void;
 }
 
-export function ConferencePickers({
+export const ConferencePickers = memo(function ConferencePickers({
   catalog,
   selection: { leagueId, ageGroup, conferenceId },
   onChange,
@@ -60,4 +61,4 @@ export function ConferencePickers({
       />
     </Column>
   );
-}
+});

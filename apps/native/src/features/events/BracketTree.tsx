@@ -8,12 +8,13 @@ import {
   type BracketSlot,
   type Game,
 } from '@cutline/shared';
-import { uniqBy } from 'es-toolkit/array';
+import { sortBy, uniqBy } from 'es-toolkit/array';
 import { Fragment } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useDeviceTime } from '../../lib/time';
 import { useAppNavigation } from '../../navigation/routes';
+import { useProgressiveCount } from '../../ui/Deferred';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 import { ScoreLine } from './ScoreLine';
@@ -91,6 +92,7 @@ export function BracketTree({
   getGame,
   teamId,
 }: BracketTreeProps) {
+  const renderedCount = useProgressiveCount(nodes.length, 6);
   const isOnPath = ({ slot }: BracketNode) => {
     const game = getGame(slot);
     return game !== undefined && involvesTeam(game, teamId);
@@ -114,22 +116,24 @@ export function BracketTree({
             {slot.round}
           </Text>
         ))}
-        {nodes.map((node) => {
-          const game = getGame(node.slot);
-          return (
-            <Fragment key={node.slot.id}>
-              {node.feeders.map((feeder) => (
-                <Connector
-                  key={feeder.slot.id}
-                  from={feeder}
-                  to={node}
-                  isLit={isOnPath(feeder) && isOnPath(node)}
-                />
-              ))}
-              {game && <BracketBox node={node} game={game} teamId={teamId} />}
-            </Fragment>
-          );
-        })}
+        {sortBy(nodes, ['row'])
+          .slice(0, renderedCount)
+          .map((node) => {
+            const game = getGame(node.slot);
+            return (
+              <Fragment key={node.slot.id}>
+                {node.feeders.map((feeder) => (
+                  <Connector
+                    key={feeder.slot.id}
+                    from={feeder}
+                    to={node}
+                    isLit={isOnPath(feeder) && isOnPath(node)}
+                  />
+                ))}
+                {game && <BracketBox node={node} game={game} teamId={teamId} />}
+              </Fragment>
+            );
+          })}
       </View>
     </ScrollView>
   );

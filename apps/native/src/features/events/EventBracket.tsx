@@ -5,11 +5,10 @@ import {
   shortenTeamNames,
   type EventGroup,
 } from '@cutline/shared';
-import { sortBy, uniqBy } from 'es-toolkit/array';
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { Deferred } from '../../ui/Deferred';
-import { SelectField } from '../../ui/fields/SelectField';
 import { SectionHeader } from '../../ui/SectionHeader';
+import { SegmentedControl } from '../../ui/SegmentedControl';
 import { GOAL_COLUMNS, POINTS_COLUMN, RECORD_COLUMNS } from '../standings/columns';
 import { LeagueTable } from '../standings/LeagueTable';
 import { BracketTree } from './BracketTree';
@@ -47,10 +46,16 @@ function Knockout({ detail, teamId }: EventViewProps) {
     .map(({ slot }) => slot);
   const layout =
     firstColumn === 0 ? fullLayout : layOutBracket({ groups: [], slots: visibleSlots });
-  const rounds = sortBy(
-    uniqBy(fullLayout.nodes, ({ column }) => column),
-    ['column'],
-  ).map(({ column, slot }) => ({ value: String(column), label: slot.round }));
+  const startOptions = Array.from(
+    { length: fullLayout.columnCount - MAX_COMPACT_ROUNDS + 1 },
+    (_, column) => ({
+      value: column,
+      label:
+        column === 0
+          ? 'All'
+          : `Last ${2 * fullLayout.nodes.filter((node) => node.column === column).length}`,
+    }),
+  );
   const consolationGames = games.filter((game) =>
     fullLayout.consolationSlots.some(({ gameId }) => gameId === game.id),
   );
@@ -60,12 +65,13 @@ function Knockout({ detail, teamId }: EventViewProps) {
       {layout.nodes.length > 0 && (
         <>
           <SectionHeader title="Knockout" />
-          {rounds.length > MAX_COMPACT_ROUNDS && (
-            <SelectField
-              label="Show from"
-              options={rounds}
-              value={String(firstColumn)}
-              onChange={(value) => setFirstColumn(Number(value))}
+          {startOptions.length > 1 && (
+            <SegmentedControl
+              role="radio"
+              label="First round shown"
+              options={startOptions}
+              value={firstColumn}
+              onChange={setFirstColumn}
             />
           )}
           <BracketTree
@@ -83,13 +89,13 @@ function Knockout({ detail, teamId }: EventViewProps) {
   );
 }
 
-export function EventBracket({ detail, teamId }: EventViewProps) {
+export const EventBracket = memo(function EventBracket({ detail, teamId }: EventViewProps) {
   const ownGroup = detail.groups.find((group) => group.teamIds.includes(teamId));
   return (
     <>
       {ownGroup && <GroupTable detail={detail} teamId={teamId} group={ownGroup} />}
+      <Knockout detail={detail} teamId={teamId} />
       <Deferred>
-        <Knockout detail={detail} teamId={teamId} />
         {detail.groups
           .filter((group) => group !== ownGroup)
           .map((group) => (
@@ -98,4 +104,4 @@ export function EventBracket({ detail, teamId }: EventViewProps) {
       </Deferred>
     </>
   );
-}
+});

@@ -2,6 +2,7 @@ import { colors } from '@cutline/design-tokens';
 import { formatDateRange, type TournamentEvent } from '@cutline/shared';
 import { useQueries } from '@tanstack/react-query';
 import { sortBy, uniqBy } from 'es-toolkit/array';
+import { memo } from 'react';
 import { useRuntime } from '../../lib/runtime';
 import { useDeviceTime } from '../../lib/time';
 import { useAppNavigation } from '../../navigation/routes';
@@ -31,7 +32,13 @@ function describeProgress(
     : { label: 'Schedule posted', color: colors.accent };
 }
 
-function EventCard({ event, teamId }: { event: TournamentEvent; teamId: string }) {
+const EventCard = memo(function EventCard({
+  event,
+  teamId,
+}: {
+  event: TournamentEvent;
+  teamId: string;
+}) {
   const navigation = useAppNavigation();
   const progress = describeProgress(
     event,
@@ -64,7 +71,7 @@ function EventCard({ event, teamId }: { event: TournamentEvent; teamId: string }
       </OutlinedCard>
     </Touchable>
   );
-}
+});
 
 /** Lists an event once for each of `teamIds` that is entered in it, upcoming events first. */
 export function EventList({

@@ -9,7 +9,7 @@ import {
   type Game,
 } from '@cutline/shared';
 import { groupBy, partition } from 'es-toolkit/array';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Collapsible from 'react-native-collapsible';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -95,7 +95,7 @@ function EventDay({ detail, teamId, title, games, isInitiallyExpanded }: EventDa
   );
 }
 
-export function EventSchedule({ detail, teamId }: EventViewProps) {
+export const EventSchedule = memo(function EventSchedule({ detail, teamId }: EventViewProps) {
   const { today, zone } = useDeviceTime();
   const days = useMemo(
     () => Object.entries(groupBy(detail.games, (game) => getGameDate(game, zone) ?? '')),
@@ -122,7 +122,7 @@ export function EventSchedule({ detail, teamId }: EventViewProps) {
       <WeatherAttribution />
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: {

@@ -84,6 +84,8 @@ export const PickList = memo(function PickList({ standings, teamId }: PickListPr
   return (
     <ScreenList
       canRefresh
+      initialNumToRender={3}
+      windowSize={5}
       data={[...ownGames, 'table' as const, ...otherGames]}
       keyExtractor={(item) => (item === 'table' ? item : item.id)}
       renderItem={({ item }) =>

@@ -9,6 +9,9 @@ import { useEffect, useState } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 import { useDeviceTime } from '../../lib/time';
 
+/** Two frames. */
+const START_DELAY_MS = 34;
+
 /** Simulates after the frame that shows the pick, and keeps the previous outlook until it finishes. */
 export function useOutlook(
   { conference, teams, games }: Standings,
@@ -21,15 +24,15 @@ export function useOutlook(
 
   useEffect(() => {
     const controller = new AbortController();
-    const frame = requestAnimationFrame(() => {
+    const timer = setTimeout(() => {
       const task = computeOutlook({ conference, teams, games, teamId, picks, today, now: today });
       runTaskInSlices(task, controller.signal).then(
         setOutlook,
         (error: unknown) => controller.signal.aborted || showBoundary(error),
       );
-    });
+    }, START_DELAY_MS);
     return () => {
-      cancelAnimationFrame(frame);
+      clearTimeout(timer);
       controller.abort();
     };
   }, [conference, teams, games, teamId, picks, today, showBoundary]);

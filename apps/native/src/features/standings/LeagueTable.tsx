@@ -6,6 +6,7 @@ import { memo, useCallback } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 import { useAppNavigation } from '../../navigation/routes';
+import { useProgressiveCount } from '../../ui/Deferred';
 import { Icon, type IconName } from '../../ui/Icon';
 import { sharedStyles, useContentWidth } from '../../ui/layout';
 import { getTeamColor } from '../../ui/TeamBadge';
@@ -15,6 +16,7 @@ import type { TableColumn } from './columns';
 
 const HEADER_HEIGHT = 38;
 const ROW_HEIGHT = 52;
+const INITIAL_ROW_COUNT = 6;
 const MIN_NAME_WIDTH = 124;
 const EMPHASIS_COLORS = { primary: colors.accent, secondary: colors.text, none: colors.textMuted };
 
@@ -133,6 +135,8 @@ export function LeagueTable<Row extends TableRow>({
   const fittingCount = columnEdges.filter((edge) => edge <= availableWidth).length;
   const visibleCount =
     fittingCount === columns.length ? fittingCount : Math.min(fittingCount, keyColumns.length);
+  const renderedRows = rows.slice(0, useProgressiveCount(rows.length, INITIAL_ROW_COUNT));
+  const renderedColumns = columns.slice(0, useProgressiveCount(columns.length, visibleCount));
   const rowHeight = ROW_HEIGHT * scale;
   const openTeam = useCallback(
     (teamId: string) => navigation.push('TeamDetail', { teamId }),
@@ -141,12 +145,12 @@ export function LeagueTable<Row extends TableRow>({
 
   return (
     <View>
-      <View style={styles.table}>
+      <View style={[styles.table, { minHeight: HEADER_HEIGHT + rows.length * rowHeight }]}>
         <View style={sharedStyles.flexible}>
           <View style={[styles.header, styles.nameHeader]}>
             <Text variant="label">Team</Text>
           </View>
-          {rows.map((row, index) => (
+          {renderedRows.map((row, index) => (
             <NameCell
               key={row.teamId}
               teamId={row.teamId}
@@ -173,7 +177,7 @@ export function LeagueTable<Row extends TableRow>({
           {/* A screen reader gets each row's figures from its name cell. */}
           <View aria-hidden>
             <View style={styles.header}>
-              {columns.map(({ header, width }) => (
+              {renderedColumns.map(({ header, width }) => (
                 <Text
                   key={header}
                   variant="label"
@@ -184,7 +188,7 @@ export function LeagueTable<Row extends TableRow>({
                 </Text>
               ))}
             </View>
-            {rows.map((row) => (
+            {renderedRows.map((row) => (
               <View
                 key={row.teamId}
                 testID={`figures-${row.teamId}`}
@@ -194,7 +198,7 @@ export function LeagueTable<Row extends TableRow>({
                   row.teamId === highlightedTeamId && styles.highlighted,
                 ]}
               >
-                {columns.map(({ header, width, format, emphasis }) => (
+                {renderedColumns.map(({ header, width, format, emphasis }) => (
                   <FigureCell
                     key={header}
                     value={format(row)}

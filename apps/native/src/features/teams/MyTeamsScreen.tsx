@@ -1,10 +1,11 @@
 import { colors, spacing } from '@cutline/design-tokens';
 import type { Follow } from '@cutline/shared';
-import { useCallback, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable, { type SortableGridRenderItem } from 'react-native-sortables';
 import { useAppNavigation } from '../../navigation/routes';
 import { IconButton } from '../../ui/Button';
+import { useProgressiveCount } from '../../ui/Deferred';
 import { Screen } from '../../ui/Screen';
 import { useScrollProps } from '../../ui/scrolling';
 import { SyncBanner } from '../account/SyncBanner';
@@ -25,6 +26,8 @@ export function MyTeamsScreen() {
     ({ item }) => <SwipeableTeamCard follow={item} />,
     [],
   );
+  const visibleCount = useProgressiveCount(follows.length, 4, 4);
+  const visibleFollows = useMemo(() => follows.slice(0, visibleCount), [follows, visibleCount]);
   const hasTeams = follows.length > 0;
 
   return (
@@ -76,14 +79,14 @@ export function MyTeamsScreen() {
             rowGap={spacing.sm}
             overDrag="vertical"
             activeItemScale={1.02}
-            data={follows}
+            data={visibleFollows}
             keyExtractor={(follow) => follow.teamId}
             renderItem={renderCard}
             scrollableRef={scrollViewRef}
             onDragEnd={({ fromIndex, toIndex }) => moveFollow(fromIndex, toIndex)}
           />
         )}
-        <FollowedFreshness />
+        {visibleCount >= follows.length && <FollowedFreshness />}
         {hasTeams && !isEditing && <WeatherAttribution />}
       </Animated.ScrollView>
     </Screen>

@@ -26,7 +26,7 @@ function renderUnfollowAction() {
 
 export const SwipeableTeamCard = memo(function SwipeableTeamCard({ follow }: { follow: Follow }) {
   const navigation = useAppNavigation();
-  const { data: schedule, error } = useTeamSchedule(follow.teamId);
+  const { data: schedule, isError } = useTeamSchedule(follow.teamId);
   const isSwiping = useRef(false);
   // The release that ends a swipe must not also open the team.
   const openTeam = () =>
@@ -43,7 +43,7 @@ export const SwipeableTeamCard = memo(function SwipeableTeamCard({ follow }: { f
         unfollowTeam(follow, schedule?.overview ? formatTeamTitle(schedule.overview) : 'the team')
       }
     >
-      <TeamCard follow={follow} schedule={schedule} hasFailed={error !== null} onPress={openTeam} />
+      <TeamCard follow={follow} schedule={schedule} hasFailed={isError} onPress={openTeam} />
       <View aria-hidden style={styles.handleAnchor}>
         <Sortable.Handle>
           <View testID={`drag-handle-${follow.teamId}`} style={styles.handle}>

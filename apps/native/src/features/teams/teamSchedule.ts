@@ -5,6 +5,7 @@ import {
   type GamesResponse,
 } from '@cutline/shared';
 import { queryOptions, useQueries, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useMemo } from 'react';
 import { z } from 'zod';
 import { createPersister } from '../../lib/cache/persister';
 import { useRuntime, type Runtime } from '../../lib/runtime';
@@ -45,6 +46,7 @@ export function buildTeamScheduleQuery({ api, clock }: Runtime, teamId: string) 
     queryKey: ['teamSchedule', teamId],
     queryFn: async () => selectTeamSchedule(await api.getGames(teamId), teamId, clock.now()),
     persister,
+    meta: { probesConnection: true },
   });
 }
 
@@ -58,19 +60,21 @@ export function useTeamSchedule(teamId: string | null) {
 /** Combines per-team queries. `data` is undefined until at least one has data, unless there are none. */
 export function combineTeamQueries<Data>(results: UseQueryResult<Data>[]) {
   const loaded = results.flatMap(({ data }) => (data === undefined ? [] : [data]));
+  const failed = results.filter(({ data, isError }) => data === undefined && isError);
   return {
     data: loaded.length > 0 || results.length === 0 ? loaded : undefined,
-    error: results.find(({ error }) => error)?.error,
+    error: failed[0]?.error,
     /** Teams that have neither cached data nor a successful request. */
-    failedCount: results.filter(({ data, error }) => data === undefined && error).length,
+    failedCount: failed.length,
   };
 }
 
 export function useFollowedSchedules() {
   const runtime = useRuntime();
   const teamIds = useFollowedTeamIds();
-  return useQueries({
-    queries: teamIds.map((teamId) => buildTeamScheduleQuery(runtime, teamId)),
-    combine: combineTeamQueries<TeamSchedule>,
-  });
+  const queries = useMemo(
+    () => teamIds.map((teamId) => buildTeamScheduleQuery(runtime, teamId)),
+    [runtime, teamIds],
+  );
+  return useQueries({ queries, combine: combineTeamQueries<TeamSchedule> });
 }

@@ -1,5 +1,6 @@
 import {
   DAY_MS,
+  estimateKickoff,
   FORECAST_TTL_MS,
   forecastSchema,
   getForecastAvailability,
@@ -46,7 +47,7 @@ export function useGameWeather(game: Game, venues: readonly Venue[]): GameWeathe
     venues.find(({ id }) => id === game.venueId),
     now,
   );
-  const { data, error, refetch } = useQuery({
+  const { data, isError, refetch } = useQuery({
     ...buildForecastQuery(useRuntime(), game.venueId ?? ''),
     enabled: availability === 'AVAILABLE',
   });
@@ -60,8 +61,9 @@ export function useGameWeather(game: Game, venues: readonly Venue[]): GameWeathe
   }, [isMissingHours, refetch]);
 
   if (availability !== 'AVAILABLE') return { status: availability };
-  if (!data) return { status: error ? 'UNAVAILABLE' : 'LOADING' };
-  if (!forecast) return { status: error || data.status === 'STALE' ? 'UNAVAILABLE' : 'SOON' };
+  if (!data) return { status: isError ? 'UNAVAILABLE' : 'LOADING' };
+  if (!forecast && (estimateKickoff(game) ?? 0) < now) return { status: 'NONE' };
+  if (!forecast) return { status: isError || data.status === 'STALE' ? 'UNAVAILABLE' : 'SOON' };
   const isStale = isOffline || now - Date.parse(forecast.kickoffHour.fetchedAt) > FORECAST_TTL_MS;
   return { status: 'READY', isStale, ...forecast };
 }

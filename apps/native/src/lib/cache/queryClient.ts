@@ -1,5 +1,5 @@
 import { DAY_MS, MINUTE_MS } from '@cutline/shared';
-import { focusManager, QueryClient } from '@tanstack/react-query';
+import { focusManager, QueryClient, type Query } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useConnection } from '../api/connection';
@@ -11,10 +11,25 @@ const REFRESH_INTERVAL_MS = 2 * MINUTE_MS;
 export function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {
-      queries: { networkMode: 'always', retry: false, staleTime: MINUTE_MS, gcTime: DAY_MS },
+      queries: {
+        networkMode: 'always',
+        retry: false,
+        staleTime: MINUTE_MS,
+        gcTime: DAY_MS,
+        // Offline, the retry timer does the refetching, and opening a screen adds none.
+        refetchOnMount: () => !useConnection.getState().isOffline,
+      },
       mutations: { networkMode: 'always' },
     },
   });
+}
+
+/** The banner can come from a request that nothing repeats, so `meta.probesConnection` queries test for it. */
+function needsRetry({ state, meta }: Query): boolean {
+  return (
+    hasErrorCode(state.error, 'offline') ||
+    (useConnection.getState().isOffline && meta?.probesConnection === true)
+  );
 }
 
 /** Refreshes stale data in the foreground, and retries failed requests until the connection is back. */
@@ -28,7 +43,7 @@ export function useAutomaticRefresh(queryClient: QueryClient): void {
     const retryFailed = () => {
       if (!focusManager.isFocused()) return;
       void queryClient.refetchQueries(
-        { type: 'active', predicate: (query) => hasErrorCode(query.state.error, 'offline') },
+        { type: 'active', predicate: needsRetry },
         { cancelRefetch: false },
       );
     };
