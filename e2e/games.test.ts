@@ -4,7 +4,6 @@ import {
   getText,
   setAirplaneMode,
   tapButton,
-  tapTab,
   waitUntilCached,
 } from './support/actions';
 import { expect, test } from './support/fixtures';

@@ -106,6 +106,8 @@ test.beforeAll(async () => {
   const port = await findFreePort();
   url = `http://127.0.0.1:${port}`;
   await buildFunctions();
+  const metroCacheDirectory = test.info().outputPath('metro');
+  await mkdir(metroCacheDirectory, { recursive: true });
   const env = {
     PUBLIC_URL: `${url}/api`,
     APP_ID: 'demo.cutline.app',
@@ -116,8 +118,8 @@ test.beforeAll(async () => {
     project: 'apps/native',
     platforms: ['web'],
     name: 'production-web',
-    env,
-    flags: ['--clear'],
+    // Metro caches the settings inside a transformed module, so this build gets an empty cache.
+    env: { ...env, TMPDIR: metroCacheDirectory },
   });
   emulators = await startEmulators('production', { hasFunctions: true });
 

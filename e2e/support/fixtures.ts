@@ -14,7 +14,6 @@ async function sendControlRequest(method, path, body) {
 
 export const test = base.extend({
   /** Edit `season` and call `start` for a first import, or `publish` for a later one. */
-  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured first parameter.
   backend: async ({}, provide) => {
     const backend = {
       season: buildTestSeason(),
