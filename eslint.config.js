@@ -27,7 +27,20 @@ function forbidImports(files, group) {
 export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', '.cache', 'test-results']),
   typescriptConfigs.recommendedTypeChecked,
-  { files: ['apps/native/**', 'dev/app/**'], extends: [expo] },
+  {
+    files: ['apps/native/**', 'dev/app/**'],
+    extends: [expo],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'JSXElement[openingElement.name.name!=/Text$/] > :matches(JSXText[value=/\\S|^ +$/], JSXExpressionContainer[expression.type=Literal])',
+          message: 'Text outside <Text> renders in a browser and throws on a phone.',
+        },
+      ],
+    },
+  },
   {
     languageOptions: { parserOptions: { projectService: true } },
     rules: {

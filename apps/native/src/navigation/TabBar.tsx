@@ -79,7 +79,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               </Text>
             </Touchable>
           );
-        })}{' '}
+        })}
       </View>
     </>
   );
