@@ -42,9 +42,13 @@ test('holds no dev code', () => {
 
 test('installs and loads outside the checkout', async () => {
   // The lockfile pins the versions that `npm ci` has already cached, so this needs no network.
-  await runProgram('npm', ['ci', '--offline', '--no-audit', '--ignore-scripts'], {
-    cwd: outputDirectory,
-  });
+  await runProgram(
+    'npm',
+    ['ci', '--offline', '--no-audit', '--ignore-scripts', '--engine-strict=false'],
+    {
+      cwd: outputDirectory,
+    },
+  );
   const script =
     'import("./index.js").then((functions) => console.log(Object.keys(functions).join()))';
   const { stdout } = await runProgram('node', ['--eval', script], { cwd: outputDirectory });

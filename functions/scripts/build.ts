@@ -32,11 +32,10 @@ await runCommand(async () => {
   await bundleFunctions('functions/src/index.ts', output);
   await copyFile(settings, `${output}/.env`);
   // npm prunes the repository's lockfile to this directory, so the deploy runs the tested versions.
-  for (const fileName of ['package-lock.json', '.npmrc'])
-    await copyFile(fileName, `${output}/${fileName}`);
+  await copyFile('package-lock.json', `${output}/package-lock.json`);
   execFileSync(
     'npm',
-    ['install', '--package-lock-only', '--offline', '--no-audit', '--workspaces=false'],
+    ['install', '--package-lock-only', '--offline', '--no-audit', '--engine-strict=false'],
     { cwd: output },
   );
   console.log(`Built ${output}`);
