@@ -1,4 +1,5 @@
 import {
+  getAllText,
   dragByTouch,
   getButton,
   getTableRows,
@@ -116,7 +117,7 @@ test('my teams: a swipe unfollows, and Undo restores the position', async ({ ope
 
 test('my teams: a dragged order survives a restart', async ({ openApp }) => {
   const page = await openApp('/', { follows: FAMILY });
-  await expect(page.getByText(/precip$/)).toHaveCount(3);
+  await expect(getAllText(page, /precip$/)).toHaveCount(3);
   await dragByTouch(page, page.getByTestId(`drag-handle-${TEAMS.harborGirls}`), {
     deltaY: 220,
     holdMs: 700,

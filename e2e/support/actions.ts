@@ -1,8 +1,15 @@
 import { expect } from '@playwright/test';
 
-/** Screens lower in the stack stay in the DOM, so text is looked up among visible elements only. */
+/** Other tabs and screens lower in the stack stay in the DOM, and their text does not count. */
+export function getAllText(page, text) {
+  return page
+    .getByText(text, { exact: true })
+    .and(page.locator(':not([aria-hidden=true] [data-testid=screen] *)'))
+    .filter({ visible: true });
+}
+
 export function getText(page, text) {
-  return page.getByText(text, { exact: true }).filter({ visible: true }).first();
+  return getAllText(page, text).first();
 }
 
 export function getButton(page, name) {

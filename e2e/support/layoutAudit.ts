@@ -7,7 +7,8 @@ function findLayoutProblems() {
     element.parentElement ? [element.parentElement, ...listAncestors(element.parentElement)] : [];
   const isShown = (element) =>
     element.checkVisibility({ opacityProperty: true, visibilityProperty: true }) &&
-    element.getBoundingClientRect().width > 0;
+    element.getBoundingClientRect().width > 0 &&
+    !element.closest('[aria-hidden=true] [data-testid=screen]');
 
   for (const element of [...document.querySelectorAll('[dir=auto]')].filter(isShown)) {
     const text = element.textContent.trim();

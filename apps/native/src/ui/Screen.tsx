@@ -57,7 +57,10 @@ export function Screen({ isTab, leading, children, ...header }: ScreenProps) {
   const storageMessage = useStorageNotice((state) => state.message);
 
   return (
-    <View style={[styles.screen, { paddingLeft: insets.left, paddingRight: insets.right }]}>
+    <View
+      testID="screen"
+      style={[styles.screen, { paddingLeft: insets.left, paddingRight: insets.right }]}
+    >
       <LinearGradient colors={BACKGROUND_COLORS} style={styles.tint} />
       {/* Android draws edge to edge and no longer resizes for the keyboard, so both platforms pad. */}
       <KeyboardAvoidingView behavior="padding" style={[styles.content, { paddingTop: insets.top }]}>
