@@ -1,65 +1,71 @@
 // Decides whether some scores of a group's remaining games put given teams at given positions.
-// The search assigns outcomes with pruning on points, then raises scores to settle ties on goals.
-import { RESULT_POINTS, compareGoals, type TableRow } from '../standings/table';
+import { cartesianProduct, combinations, partition, sortBy } from 'es-toolkit/array';
+import { involvesTeam } from '../games/results';
+import type { Game } from '../model/game';
+import { RESULT_POINTS, type TableRow } from '../standings/table';
+import { canOrderByGoals, type AssumedResult, type OrderedPair } from './goalTiebreaks';
 import type { GroupTable } from './groupTable';
 
-const MAX_GOALS_PER_SIDE = 20;
 /** A search that exceeds this many steps answers true, so no reachable position is ever missed. */
-const MAX_SEARCH_STEPS = 5_000;
+const MAX_SEARCH_STEPS = 100_000;
 
 export interface PositionRequirement {
   teamId: string;
   position: number;
 }
 
-type Score = readonly [homeGoals: number, awayGoals: number];
-type Totals = Pick<TableRow, 'teamId' | 'points' | 'maxPoints' | 'goalsFor' | 'goalsAgainst'>;
-const MINIMAL_SCORES: readonly Score[] = [
-  [1, 0],
-  [0, 1],
-  [0, 0],
-];
+/** Returns the current order of team IDs, with each required team moved to its position. */
+function buildTargetOrder(
+  rows: readonly TableRow[],
+  requirements: readonly PositionRequirement[],
+): string[] {
+  const order = rows
+    .map((row) => row.teamId)
+    .filter((id) => !requirements.some(({ teamId }) => teamId === id));
+  for (const { teamId, position } of sortBy(requirements, ['position']))
+    order.splice(position - 1, 0, teamId);
+  return order;
+}
 
-/** Returns the totals after the first `scores.length` remaining games. */
-function applyScores({ rows, remainingGames }: GroupTable, scores: readonly Score[]): Totals[] {
-  return rows.map(({ teamId, points, maxPoints, goalsFor, goalsAgainst }) => {
-    const totals = { teamId, points, maxPoints, goalsFor, goalsAgainst };
-    scores.forEach(([homeGoals, awayGoals], index) => {
-      const game = remainingGames[index];
-      if (game?.homeTeamId !== teamId && game?.awayTeamId !== teamId) return;
-      const [scored, conceded] =
-        game.homeTeamId === teamId ? [homeGoals, awayGoals] : [awayGoals, homeGoals];
-      const gained = scored > conceded ? RESULT_POINTS.WIN : Number(scored === conceded);
-      totals.points += gained;
-      totals.maxPoints -= RESULT_POINTS.WIN - gained;
-      totals.goalsFor += scored;
-      totals.goalsAgainst += conceded;
-    });
-    return totals;
+/** The result that follows `targetOrder` comes first, because it most often leads to a solution. */
+function listResults(
+  { homeTeamId, awayTeamId }: Game,
+  targetOrder: readonly string[],
+): AssumedResult[] {
+  const teamIds = [homeTeamId ?? 'undecided-home', awayTeamId ?? 'undecided-away'].sort(
+    (first, second) => targetOrder.indexOf(first) - targetOrder.indexOf(second),
+  );
+  return [...teamIds, null].map((winnerId) => ({ teamIds, winnerId }));
+}
+
+function applyResult(rows: readonly TableRow[], { teamIds, winnerId }: AssumedResult): TableRow[] {
+  return rows.map((row) => {
+    if (!teamIds.includes(row.teamId)) return row;
+    const decisiveResult = winnerId === row.teamId ? 'WIN' : 'LOSS';
+    const result = winnerId === null ? 'DRAW' : decisiveResult;
+    return {
+      ...row,
+      points: row.points + RESULT_POINTS[result],
+      maxPoints: row.maxPoints - RESULT_POINTS.WIN + RESULT_POINTS[result],
+      goalsFor: row.goalsFor + Number(result === 'WIN'),
+      goalsAgainst: row.goalsAgainst + Number(result === 'LOSS'),
+    };
   });
 }
 
-/** Lists the score lists that are one goal closer to putting `riserId` above `fallerId`. */
-function listAdjustments(
-  table: GroupTable,
-  scores: readonly Score[],
-  riserId: string,
-  fallerId: string,
-  canGoalsDecide: boolean,
-): Score[][] {
-  return scores.flatMap(([homeGoals, awayGoals], index) => {
-    const { homeTeamId, awayTeamId } = table.remainingGames[index] ?? {};
-    const options: Score[] = [];
-    if (homeGoals > awayGoals && (homeTeamId === riserId || awayTeamId === fallerId))
-      options.push([homeGoals + 1, awayGoals]);
-    if (awayGoals > homeGoals && (awayTeamId === riserId || homeTeamId === fallerId))
-      options.push([homeGoals, awayGoals + 1]);
-    if (canGoalsDecide && (homeTeamId === riserId || awayTeamId === riserId))
-      options.push([homeGoals + 1, awayGoals + 1]);
-    return options
-      .filter((option) => Math.max(...option) <= MAX_GOALS_PER_SIDE)
-      .map((option) => scores.map((score, scoreIndex) => (scoreIndex === index ? option : score)));
-  });
+/** Lists each way to split the rivals level on points with `team` that leaves it at `position`. */
+function listTieOrders(
+  rows: readonly TableRow[],
+  team: TableRow,
+  position: number,
+): OrderedPair[][] {
+  const levelRivals = rows.filter((rival) => rival !== team && rival.points === team.points);
+  const aheadCount = rows.filter((rival) => rival.points > team.points).length;
+  return combinations(levelRivals, position - 1 - aheadCount).map((upperRivals) =>
+    levelRivals.map((rival) =>
+      upperRivals.includes(rival) ? { upper: rival, lower: team } : { upper: team, lower: rival },
+    ),
+  );
 }
 
 /** Teams that end fully level can finish in either order: the event's last tiebreak is unknown. */
@@ -67,62 +73,34 @@ export function canFinishAt(
   table: GroupTable,
   requirements: readonly PositionRequirement[],
 ): boolean {
-  const teamCount = table.rows.length;
-  const visited = new Set<string>();
+  // The required teams' games go first: once their points are fixed, most branches are pruned.
+  const games = partition(table.remainingGames, (game) =>
+    requirements.some(({ teamId }) => involvesTeam(game, teamId)),
+  ).flat();
+  const targetOrder = buildTargetOrder(table.rows, requirements);
   let stepCount = 0;
 
-  const pairWithTotals = (totals: Totals[]) =>
-    requirements.flatMap(({ teamId, position }) =>
-      totals.filter((team) => team.teamId === teamId).map((team) => ({ team, position })),
+  function searchOutcomes(rows: readonly TableRow[], results: readonly AssumedResult[]): boolean {
+    if (++stepCount > MAX_SEARCH_STEPS) return true;
+    const targets = requirements.flatMap(({ teamId, position }) =>
+      rows.filter((team) => team.teamId === teamId).map((team) => ({ team, position })),
     );
-
-  /** Returns the [riser, faller] swaps that could fix the first unmet requirement, or null when all are met. */
-  function findUsefulSwaps(totals: Totals[]): [Totals, Totals][] | null {
-    for (const { team, position } of pairWithTotals(totals)) {
-      const compareToTeam = (rival: Totals) =>
-        team.points - rival.points || compareGoals(rival, team);
-      const above = totals.filter((rival) => compareToTeam(rival) < 0);
-      const below = totals.filter((rival) => compareToTeam(rival) > 0);
-      if (above.length >= position) return above.map((rival) => [team, rival]);
-      if (below.length > teamCount - position) return below.map((rival) => [rival, team]);
-    }
-    return null;
-  }
-
-  function searchGoals(scores: readonly Score[]): boolean {
-    const key = scores.join();
-    if (visited.has(key)) return false;
-    visited.add(key);
-    if (++stepCount > MAX_SEARCH_STEPS) return true;
-    const swaps = findUsefulSwaps(applyScores(table, scores));
-    if (swaps === null) return true;
-    return swaps
-      .filter(([riser, faller]) => riser.points === faller.points)
-      .some(([riser, faller]) => {
-        const isGoalDifferenceLevel =
-          riser.goalsFor - riser.goalsAgainst === faller.goalsFor - faller.goalsAgainst;
-        return listAdjustments(
-          table,
-          scores,
-          riser.teamId,
-          faller.teamId,
-          isGoalDifferenceLevel,
-        ).some(searchGoals);
-      });
-  }
-
-  function searchOutcomes(scores: readonly Score[]): boolean {
-    if (++stepCount > MAX_SEARCH_STEPS) return true;
-    const totals = applyScores(table, scores);
-    const isFeasibleOnPoints = pairWithTotals(totals).every(
+    const isFeasibleOnPoints = targets.every(
       ({ team, position }) =>
-        totals.filter((rival) => rival.points > team.maxPoints).length < position &&
-        totals.filter((rival) => rival.maxPoints < team.points).length <= teamCount - position,
+        rows.filter((rival) => rival.points > team.maxPoints).length < position &&
+        rows.filter((rival) => rival.maxPoints < team.points).length <= rows.length - position &&
+        targets.every((lower) => lower.position <= position || lower.team.points <= team.maxPoints),
     );
     if (!isFeasibleOnPoints) return false;
-    if (scores.length === table.remainingGames.length) return searchGoals(scores);
-    return MINIMAL_SCORES.some((score) => searchOutcomes([...scores, score]));
+
+    const game = games[results.length];
+    if (game)
+      return listResults(game, targetOrder).some((result) =>
+        searchOutcomes(applyResult(rows, result), [...results, result]),
+      );
+    const tieOrders = targets.map(({ team, position }) => listTieOrders(rows, team, position));
+    return cartesianProduct(...tieOrders).some((orders) => canOrderByGoals(orders.flat(), results));
   }
 
-  return searchOutcomes([]);
+  return searchOutcomes(table.rows, []);
 }
