@@ -12,6 +12,15 @@ export interface Caller {
   signedInAt: number;
 }
 
+/** An outage must not look like an expired session, which would sign the user out. */
+function isOutage({ code, message }: FirebaseAuthError): boolean {
+  // firebase-admin gives a failed download of Google's keys the same code as a malformed token.
+  return (
+    code === 'auth/internal-error' ||
+    /^Error (fetching public keys|while making request)/.test(message)
+  );
+}
+
 /** The only source of a request's user. The API bypasses Firestore rules, so nothing else is trusted. */
 export async function authenticate({ auth }: ApiServices, request: Request): Promise<Caller> {
   const idToken = /^Bearer (\S+)$/.exec(request.get('Authorization') ?? '')?.[1];
@@ -31,8 +40,7 @@ export async function authenticate({ auth }: ApiServices, request: Request): Pro
       signedInAt: token.auth_time * 1000,
     };
   } catch (error) {
-    // An outage must not look like an expired session, which would prompt a sign-in.
-    if (!(error instanceof FirebaseAuthError) || error.code === 'auth/internal-error') throw error;
+    if (!(error instanceof FirebaseAuthError) || isOutage(error)) throw error;
     throw new ApiError(401, 'unauthenticated', `The ID token was rejected (${error.code}).`);
   }
 }
