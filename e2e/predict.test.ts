@@ -34,6 +34,13 @@ test('acceptance 5: wins move the team up the projected table, and Reset restore
   await expect(getButton(page, /^5, Orchard Valley.*points 14,/)).toBeAttached();
 });
 
+test('predict: the flash on a changed figure ends transparent', async ({ openApp }) => {
+  const page = await openApp(PREDICT_PATH);
+  await tapButton(page, 'Win out');
+  await expect(getTile(page, /^Playoffs: (>99|100)%/)).toBeVisible();
+  await expect(getTile(page, 'Projected: 1st').locator('div').first()).toHaveCSS('opacity', '0');
+});
+
 test('predict: tapping a set toggle unsets it', async ({ openApp }) => {
   const page = await openApp(PREDICT_PATH);
   const toggle = getToggles(page, 'Draw').first();

@@ -1,13 +1,18 @@
 import { colors, motion, spacing } from '@cutline/design-tokens';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useReducedMotion, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { Text } from './Text';
 
+const FADE_OUT = {
+  animationName: { from: { opacity: 0.3 }, to: { opacity: 0 } },
+  animationDuration: motion.durationMs,
+};
+
 function Flash() {
-  const opacity = useSharedValue(useReducedMotion() ? 0 : 0.3);
-  useEffect(() => opacity.set(withTiming(0, { duration: motion.durationMs })), [opacity]);
-  return <Animated.View style={[StyleSheet.absoluteFill, styles.flash, { opacity }]} />;
+  return useReducedMotion() ? null : (
+    <Animated.View style={[StyleSheet.absoluteFill, styles.flash, FADE_OUT]} />
+  );
 }
 
 /** A labeled figure that flashes once when its value changes. */
@@ -48,5 +53,5 @@ const styles = StyleSheet.create({
     padding: spacing.xs,
   },
   label: { letterSpacing: 0.6 },
-  flash: { backgroundColor: colors.accent },
+  flash: { backgroundColor: colors.accent, opacity: 0 },
 });
