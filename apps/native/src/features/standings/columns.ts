@@ -27,7 +27,7 @@ export const POINTS_COLUMN: TableColumn<TableRow> = {
 export const MAX_POINTS_COLUMN: TableColumn<TableRow> = {
   header: 'Max Pts',
   spokenName: 'max points',
-  width: 34,
+  width: 31,
   format: (row) => row.maxPoints,
 };
 export const POINTS_PER_GAME_COLUMN: TableColumn<TableRow> = {
@@ -68,7 +68,7 @@ export function buildChanceColumns(playoffSpots: number): TableColumn<StandingRo
     {
       header: '%Playoff',
       spokenName: 'playoff chance',
-      width: 62,
+      width: 65,
       format: (row) => formatPlayoffChance(row, playoffSpots),
       emphasis: 'secondary',
     },
