@@ -86,10 +86,7 @@ function playGames({ games, draws }: GameGroup, words: Int32Array[], seed: numbe
   const firstWord = words[firstIndex]!;
   const secondWord = words[secondIndex]!;
   const firstGains = buildGainTable(games, firstIndex);
-  const secondGains =
-    firstIndex === secondIndex
-      ? new Int32Array(firstGains.length)
-      : buildGainTable(games, secondIndex);
+  const secondGains = buildGainTable(games, secondIndex);
   let state = seed | 0;
   let fraction = 0;
   for (let run = 0, drawIndex = 0; run < RUN_COUNT; run++) {
@@ -192,7 +189,14 @@ function groupByWords(
     const away = lanesByTeamId.get(awayTeamId);
     const homeWord = (home ?? away)?.word ?? 0;
     const awayWord = away?.word ?? homeWord;
-    return { id, home, away, words: [Math.min(homeWord, awayWord), Math.max(homeWord, awayWord)] };
+    // A game within one word joins a neighboring word's group, which saves a pass over the runs.
+    const otherWord = awayWord === homeWord ? Math.abs(homeWord - 1) : awayWord;
+    return {
+      id,
+      home,
+      away,
+      words: [Math.min(homeWord, otherWord), Math.max(homeWord, otherWord)],
+    };
   });
   return Object.values(groupBy(packedGames, (game) => game.words.join())).map((group) => ({
     games: group,
@@ -226,7 +230,7 @@ export function* simulateSeason({
   );
 
   const words = Array.from(
-    { length: Math.ceil(rows.length / lanesPerWord) },
+    { length: Math.max(2, Math.ceil(rows.length / lanesPerWord)) },
     () => new Int32Array(RUN_COUNT),
   );
   // xorshift32 never leaves the zero state.
