@@ -1,18 +1,17 @@
 import { colors, motion, spacing } from '@cutline/design-tokens';
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
+import { useEffect, useState } from 'react';
+import { Animated, Platform, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { Text } from './Text';
 
-const FADE_OUT = {
-  animationName: { from: { opacity: 0.3 }, to: { opacity: 0 } },
-  animationDuration: motion.durationMs,
-};
-
 function Flash() {
-  return useReducedMotion() ? null : (
-    <Animated.View style={[StyleSheet.absoluteFill, styles.flash, FADE_OUT]} />
-  );
+  const isMotionReduced = useReducedMotion();
+  const [opacity] = useState(() => new Animated.Value(isMotionReduced ? 0 : 0.3));
+  useEffect(() => {
+    const useNativeDriver = Platform.OS !== 'web';
+    Animated.timing(opacity, { toValue: 0, duration: motion.durationMs, useNativeDriver }).start();
+  }, [opacity]);
+  return <Animated.View style={[StyleSheet.absoluteFill, styles.flash, { opacity }]} />;
 }
 
 /** A labeled figure that flashes once when its value changes. */
@@ -53,5 +52,5 @@ const styles = StyleSheet.create({
     padding: spacing.xs,
   },
   label: { letterSpacing: 0.6 },
-  flash: { backgroundColor: colors.accent, opacity: 0 },
+  flash: { backgroundColor: colors.accent },
 });
