@@ -5,7 +5,7 @@ import {
   getQuietHoursEnd,
   hasResult,
   isInQuietHours,
-  shortenTeamName,
+  formatTeamTitle,
   toCalendarDate,
   toIsoInstant,
   type Follow,
@@ -100,12 +100,11 @@ function composeItem(
   const alert = schedule && refreshAlert(item.alert, schedule, now);
   if (!alert) return null;
 
-  const { team, conference } = schedule.overview;
-  const teamName = `${shortenTeamName(team.name)} ${conference.ageGroup}`;
+  const teamName = formatTeamTitle(schedule.overview);
   const teamTitle = follow.label ? `${follow.label} (${teamName})` : teamName;
   return {
     item: { ...item, alert },
-    content: composePush(alert, { teamId: team.id, teamTitle, zone: user.timeZone, today }),
+    content: composePush(alert, { teamId: follow.teamId, teamTitle, zone: user.timeZone, today }),
   };
 }
 

@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { idSchema, LIMITS, shortenTeamName } from '@cutline/shared';
+import { idSchema, LIMITS, formatTeamTitle } from '@cutline/shared';
 import { Router, type Response } from 'express';
 import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
@@ -44,10 +44,7 @@ export function createCalendarRoutes(services: ApiServices): Router {
     const { teamId } = parseInput(teamParamsSchema, request.params);
     const [schedule] = await readTeamSchedules(store, [teamId]);
     if (!schedule) throw new ApiError(404, 'not_found', `There is no team ${teamId}.`);
-    const { team, conference } = schedule.overview;
-    await sendCalendar(response, `${shortenTeamName(team.name)} ${conference.ageGroup}`, [
-      schedule,
-    ]);
+    await sendCalendar(response, formatTeamTitle(schedule.overview), [schedule]);
   });
 
   router.get('/calendar/family/:token.ics', async (request, response) => {

@@ -1,4 +1,5 @@
 import { countBy } from 'es-toolkit/array';
+import type { TeamOverview } from '../model/schedule';
 import { collapseWhitespace } from './strings';
 
 const LEAGUE_WORDS = /\b(?:pre[- ]?ecnl|ecnl(?:[- ]?(?:rl|regional league))?|ecrl|mls next)\b/gi;
@@ -26,6 +27,11 @@ export function removeAgeWords(name: string): string {
 /** "Harbor FC - ECNL G2011/12 II" becomes "Harbor FC II". */
 export function shortenTeamName(name: string): string {
   return removeAgeWords(removeWords(name, LEAGUE_WORDS));
+}
+
+/** "Harbor FC U15" */
+export function formatTeamTitle({ team, conference }: TeamOverview): string {
+  return `${shortenTeamName(team.name)} ${conference.ageGroup}`;
 }
 
 /** Maps each team ID to the shortest form of its name that is unique among `teams`. */

@@ -1,5 +1,6 @@
 import { colors } from '@cutline/design-tokens';
 import {
+  formatTeamTitle,
   ALERT_SETTINGS,
   formatDuration,
   formatTime,
@@ -25,7 +26,7 @@ import { Text } from '../../ui/Text';
 import { useAccountStore } from '../account/accountStore';
 import { useIsSignedIn } from '../account/session';
 import { SyncBanner } from '../account/SyncBanner';
-import { followTeams, formatTeamTitle, updateFollow, useFollow } from '../teams/follows';
+import { followTeams, updateFollow, useFollow } from '../teams/follows';
 import { useTeamSchedule } from '../teams/teamSchedule';
 import { DeliveryBanner } from './DeliveryBanner';
 import { usePermissionStatus } from './deviceRegistration';

@@ -1,3 +1,4 @@
+import { formatTeamTitle } from '@cutline/shared';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { ACCOUNT_QUERY_KEY } from '../../lib/cache/persister';
@@ -14,7 +15,6 @@ import { ConfirmSheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 import { showToast } from '../../ui/toast';
 import { useIsSignedIn } from '../account/session';
-import { formatTeamTitle } from '../teams/follows';
 import { useFollowedSchedules } from '../teams/teamSchedule';
 import { buildTeamCalendarUrl, SubscribeSheet } from './SubscribeSheet';
 

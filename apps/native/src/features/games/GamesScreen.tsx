@@ -1,5 +1,11 @@
 import { colors } from '@cutline/design-tokens';
-import { formatRelativeDate, hasMovedRecently, involvesTeam, type Game } from '@cutline/shared';
+import {
+  formatTeamTitle,
+  formatRelativeDate,
+  hasMovedRecently,
+  involvesTeam,
+  type Game,
+} from '@cutline/shared';
 import { useMemo, useState } from 'react';
 import { useDeviceTime } from '../../lib/time';
 import { Column } from '../../ui/layout';
@@ -9,7 +15,7 @@ import { SectionHeader } from '../../ui/SectionHeader';
 import { QueryContent } from '../../ui/states';
 import { Text } from '../../ui/Text';
 import { FollowedFreshness } from '../teams/FollowedFreshness';
-import { formatTeamTitle, useFollows } from '../teams/follows';
+import { useFollows } from '../teams/follows';
 import { MissingTeamsBanner } from '../teams/MissingTeamsBanner';
 import { NoTeamsState } from '../teams/NoTeamsState';
 import { useFollowedSchedules, type TeamSchedule } from '../teams/teamSchedule';

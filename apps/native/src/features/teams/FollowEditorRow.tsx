@@ -1,10 +1,10 @@
 import { colors } from '@cutline/design-tokens';
-import { describeConference, type Follow } from '@cutline/shared';
+import { formatTeamTitle, describeConference, type Follow } from '@cutline/shared';
 import { useAppNavigation } from '../../navigation/routes';
 import { Button, IconButton } from '../../ui/Button';
 import { Column, Panel, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
-import { formatTeamTitle, moveFollow, unfollowTeam } from './follows';
+import { moveFollow, unfollowTeam } from './follows';
 import { useTeamSchedule } from './teamSchedule';
 
 /** Offers as buttons what the cards offer as swipe and drag. */

@@ -1,6 +1,6 @@
-import type { Follow } from '@cutline/shared';
+import { formatTeamTitle, type Follow } from '@cutline/shared';
 import { Tag } from '../../ui/Tag';
-import { formatTeamTitle, getFollowColor } from './follows';
+import { getFollowColor } from './follows';
 import { useTeamSchedule } from './teamSchedule';
 
 /** Says whose game or event it is: the follow's label, or else the team and its age group. */

@@ -1,5 +1,5 @@
 import { colors, layout, spacing } from '@cutline/design-tokens';
-import type { Follow } from '@cutline/shared';
+import { formatTeamTitle, type Follow } from '@cutline/shared';
 import { memo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -7,7 +7,7 @@ import Sortable from 'react-native-sortables';
 import { useAppNavigation } from '../../navigation/routes';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
-import { formatTeamTitle, unfollowTeam } from './follows';
+import { unfollowTeam } from './follows';
 import { TeamCard } from './TeamCard';
 import { useTeamSchedule } from './teamSchedule';
 

@@ -1,5 +1,5 @@
 import { colors, palette } from '@cutline/design-tokens';
-import { collapseWhitespace, FOLLOW_COLORS, LIMITS } from '@cutline/shared';
+import { formatTeamTitle, collapseWhitespace, FOLLOW_COLORS, LIMITS } from '@cutline/shared';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ScreenProps } from '../../navigation/routes';
@@ -11,7 +11,7 @@ import { Screen } from '../../ui/Screen';
 import { ScreenScrollView } from '../../ui/scrolling';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
-import { formatTeamTitle, updateFollow, useFollow } from './follows';
+import { updateFollow, useFollow } from './follows';
 import { useTeamSchedule } from './teamSchedule';
 
 /** Every change is saved as it is made, so leaving the screen loses nothing. */

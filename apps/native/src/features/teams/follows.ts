@@ -1,12 +1,5 @@
 import { palette } from '@cutline/design-tokens';
-import {
-  getFollowSettings,
-  LIMITS,
-  shortenTeamName,
-  type Follow,
-  type FollowSettings,
-  type TeamOverview,
-} from '@cutline/shared';
+import { getFollowSettings, LIMITS, type Follow, type FollowSettings } from '@cutline/shared';
 import { useShallow } from 'zustand/react/shallow';
 import { getTeamColor } from '../../ui/TeamBadge';
 import { showErrorToast, showToast } from '../../ui/toast';
@@ -91,9 +84,4 @@ export function moveFollow(fromIndex: number, toIndex: number): void {
 
 export function getFollowColor(follow: Follow | undefined, teamName: string): string {
   return follow?.color ? palette[follow.color] : getTeamColor(teamName);
-}
-
-/** "Harbor FC U15" */
-export function formatTeamTitle({ team, conference }: TeamOverview): string {
-  return `${shortenTeamName(team.name)} ${conference.ageGroup}`;
 }
