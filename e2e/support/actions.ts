@@ -88,6 +88,8 @@ export function readClipboard(page) {
 }
 
 export async function dragByTouch(page, locator, { deltaX = 0, deltaY = 0, holdMs = 0 }) {
+  // Raw touch events skip Playwright's wait for an element that is stable and uncovered.
+  await locator.click({ trial: true });
   const box = await locator.boundingBox();
   const session = await page.context().newCDPSession(page);
   const stepCount = 20;

@@ -79,6 +79,8 @@ export function MyTeamsScreen() {
             rowGap={spacing.sm}
             overDrag="vertical"
             activeItemScale={1.02}
+            // Otherwise a card that grows with its forecast stays covered until the next one slides away.
+            itemsLayoutTransitionMode="reorder"
             data={visibleFollows}
             keyExtractor={(follow) => follow.teamId}
             renderItem={renderCard}
