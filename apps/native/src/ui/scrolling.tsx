@@ -5,6 +5,8 @@ import {
   FlatList,
   RefreshControl,
   ScrollView,
+  StyleSheet,
+  View,
   type FlatListProps,
   type ScrollViewProps,
 } from 'react-native';
@@ -24,7 +26,7 @@ export function useScrollProps({ canRefresh }: RefreshOption) {
     useSafeAreaInsets().bottom + spacing.xl + (isInTab ? layout.tabBarHeight : 0);
   return {
     keyboardShouldPersistTaps: 'handled',
-    contentContainerStyle: { padding: layout.gutter, paddingBottom, gap: spacing.sm },
+    contentContainerStyle: { padding: layout.gutter, paddingBottom },
     refreshControl: canRefresh ? (
       <RefreshControl
         refreshing={isRefreshing}
@@ -38,7 +40,19 @@ export function useScrollProps({ canRefresh }: RefreshOption) {
 }
 
 export function ScreenScrollView({ canRefresh, ...props }: ScrollViewProps & RefreshOption) {
-  return <ScrollView {...useScrollProps({ canRefresh })} {...props} />;
+  const scrollProps = useScrollProps({ canRefresh });
+  return (
+    <ScrollView
+      {...scrollProps}
+      contentContainerStyle={[scrollProps.contentContainerStyle, styles.spaced]}
+      {...props}
+    />
+  );
+}
+
+/** With `gap` instead, FlatList renders every item whenever its window ends between two cells. */
+function ItemSeparator() {
+  return <View style={styles.separator} />;
 }
 
 interface ScreenListProps<Item> extends FlatListProps<Item>, RefreshOption {
@@ -58,11 +72,21 @@ export function ScreenList<Item>({
     <FlatList
       data={isFirstPass ? data.slice(0, initialNumToRender) : data}
       ListFooterComponent={isFirstPass ? null : ListFooterComponent}
+      ItemSeparatorComponent={ItemSeparator}
+      ListHeaderComponentStyle={styles.header}
+      ListFooterComponentStyle={styles.footer}
       initialNumToRender={initialNumToRender}
       maxToRenderPerBatch={4}
-      windowSize={4}
+      windowSize={3}
       {...useScrollProps({ canRefresh })}
       {...props}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  spaced: { gap: spacing.sm },
+  separator: { height: spacing.sm },
+  header: { marginBottom: spacing.sm },
+  footer: { marginTop: spacing.sm },
+});

@@ -102,12 +102,11 @@ export function DayStrip({ days, today, selectedDate, onSelect }: DayStripProps)
 
 const styles = StyleSheet.create({
   strip: {
-    gap: spacing.xs,
-    paddingHorizontal: layout.gutter,
+    paddingHorizontal: layout.gutter - spacing.xxs,
     paddingTop: spacing.sm,
     paddingBottom: spacing.xxs,
   },
-  day: { alignItems: 'center', gap: spacing.xxs },
+  day: { alignItems: 'center', gap: spacing.xxs, marginHorizontal: spacing.xxs },
   caption: { letterSpacing: 0.4 },
   disc: {
     width: layout.touchTarget,
