@@ -70,6 +70,7 @@ const config: ExpoConfig = {
     ].map((name) => `android.permission.${name}`),
   },
   web: { bundler: 'metro', output: 'single' },
+  experiments: { reactCompiler: true },
   plugins: [
     [
       'expo-splash-screen',

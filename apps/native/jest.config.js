@@ -7,7 +7,10 @@ function defineProject(platform) {
     transform: {
       '\\.[jt]sx?$': [
         'babel-jest',
-        { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'metro', platform } },
+        {
+          presets: ['babel-preset-expo'],
+          caller: { name: 'metro', bundler: 'metro', platform, supportsReactCompiler: true },
+        },
       ],
     },
     // Metro uses the source, whose callbacks become worklets. Jest would pick the CommonJS build.

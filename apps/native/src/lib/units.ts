@@ -1,6 +1,6 @@
 import type { Units } from '@cutline/shared';
 import { useLocales } from 'expo-localization';
-import { createContext, use, useMemo } from 'react';
+import { createContext, use } from 'react';
 
 export const UnitsContext = createContext<Units>({ temperature: 'fahrenheit', distance: 'miles' });
 
@@ -10,10 +10,7 @@ export function useDeviceUnits(): Units {
   const isUnitedStates = regionCode === 'US';
   const temperature = temperatureUnit ?? (isUnitedStates ? 'fahrenheit' : 'celsius');
   const usesMiles = measurementSystem ? measurementSystem !== 'metric' : isUnitedStates;
-  return useMemo(
-    () => ({ temperature, distance: usesMiles ? 'miles' : 'kilometers' }),
-    [temperature, usesMiles],
-  );
+  return { temperature, distance: usesMiles ? 'miles' : 'kilometers' };
 }
 
 export function useUnits(): Units {

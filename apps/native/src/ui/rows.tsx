@@ -36,7 +36,7 @@ export function ListRow({
   detail,
   icon,
   leading,
-  trailing = <Icon name="chevron-forward" />,
+  trailing,
   isDisabled,
   ...props
 }: ListRowProps) {
@@ -48,7 +48,7 @@ export function ListRow({
       {...props}
     >
       <RowContent title={title} detail={detail} icon={icon} leading={leading} />
-      {trailing}
+      {trailing ?? <Icon name="chevron-forward" />}
     </Touchable>
   );
 }

@@ -1,4 +1,3 @@
-import { useCallback } from 'react';
 import type { ScreenProps } from '../../navigation/routes';
 import { Screen } from '../../ui/Screen';
 import { QueryContent } from '../../ui/states';
@@ -9,13 +8,10 @@ import { useCatalog } from './useCatalog';
 export function AddTeamScreen({ navigation, route: { params } }: ScreenProps<'AddTeam'>) {
   const catalogQuery = useCatalog();
   const replacedFollow = useFollow(params?.replacedTeamId ?? null);
-  const selectTeam = useCallback(
-    (teamId: string) => {
-      if (replacedFollow) replaceFollow(replacedFollow, teamId);
-      if (replacedFollow || followTeams([teamId])) navigation.popTo('Tabs', { screen: 'MyTeams' });
-    },
-    [navigation, replacedFollow],
-  );
+  const selectTeam = (teamId: string) => {
+    if (replacedFollow) replaceFollow(replacedFollow, teamId);
+    if (replacedFollow || followTeams([teamId])) navigation.popTo('Tabs', { screen: 'MyTeams' });
+  };
 
   return (
     <Screen title="Add team">

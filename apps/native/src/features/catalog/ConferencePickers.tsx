@@ -1,6 +1,5 @@
 import { compareStrings, formatAgeGroup, type Catalog } from '@cutline/shared';
 import { sortBy, uniq } from 'es-toolkit/array';
-import { memo } from 'react';
 import { SelectField } from '../../ui/fields/SelectField';
 import { Column } from '../../ui/layout';
 import { SectionHeader } from '../../ui/SectionHeader';
@@ -14,7 +13,7 @@ interface ConferencePickersProps {
   onChange: (selection: Selection) => void;
 }
 
-export const ConferencePickers = memo(function ConferencePickers({
+export function ConferencePickers({
   catalog,
   selection: { leagueId, ageGroup, conferenceId },
   onChange,
@@ -61,4 +60,4 @@ export const ConferencePickers = memo(function ConferencePickers({
       />
     </Column>
   );
-});
+}

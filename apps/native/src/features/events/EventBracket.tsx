@@ -5,7 +5,7 @@ import {
   shortenTeamNames,
   type EventGroup,
 } from '@cutline/shared';
-import { memo, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { Deferred } from '../../ui/Deferred';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { SegmentedControl } from '../../ui/SegmentedControl';
@@ -89,7 +89,7 @@ function Knockout({ detail, teamId }: EventViewProps) {
   );
 }
 
-export const EventBracket = memo(function EventBracket({ detail, teamId }: EventViewProps) {
+export function EventBracket({ detail, teamId }: EventViewProps) {
   const ownGroup = detail.groups.find((group) => group.teamIds.includes(teamId));
   return (
     <>
@@ -104,4 +104,4 @@ export const EventBracket = memo(function EventBracket({ detail, teamId }: Event
       </Deferred>
     </>
   );
-});
+}

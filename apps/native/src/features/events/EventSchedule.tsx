@@ -9,7 +9,7 @@ import {
   type Game,
 } from '@cutline/shared';
 import { groupBy, partition } from 'es-toolkit/array';
-import { memo, useDeferredValue, useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Collapsible from 'react-native-collapsible';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -95,7 +95,7 @@ function EventDay({ detail, teamId, title, games, isInitiallyExpanded }: EventDa
   );
 }
 
-export const EventSchedule = memo(function EventSchedule({ detail, teamId }: EventViewProps) {
+export function EventSchedule({ detail, teamId }: EventViewProps) {
   const { today, zone } = useDeviceTime();
   const days = useMemo(
     () => Object.entries(groupBy(detail.games, (game) => getGameDate(game, zone) ?? '')),
@@ -122,7 +122,7 @@ export const EventSchedule = memo(function EventSchedule({ detail, teamId }: Eve
       <WeatherAttribution />
     </>
   );
-});
+}
 
 const styles = StyleSheet.create({
   header: {

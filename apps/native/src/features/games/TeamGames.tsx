@@ -1,7 +1,7 @@
 import { colors } from '@cutline/design-tokens';
 import { formatCount, getGameDate, hasMovedRecently, type Game } from '@cutline/shared';
 import { groupBy } from 'es-toolkit/array';
-import { memo, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useRuntime } from '../../lib/runtime';
 import { useDeviceTime } from '../../lib/time';
 import { Button } from '../../ui/Button';
@@ -24,7 +24,7 @@ function toListItems(heading: string, games: readonly Game[] = []) {
   return games.map((game, index) => ({ game, heading: index === 0 ? heading : null }));
 }
 
-export const TeamGames = memo(function TeamGames({ schedule }: { schedule: TeamSchedule }) {
+export function TeamGames({ schedule }: { schedule: TeamSchedule }) {
   const { teamId, games, venues, changes, overview } = schedule;
   const { settings } = useRuntime();
   const { now, today, zone } = useDeviceTime();
@@ -106,4 +106,4 @@ export const TeamGames = memo(function TeamGames({ schedule }: { schedule: TeamS
       )}
     </>
   );
-});
+}

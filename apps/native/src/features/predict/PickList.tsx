@@ -6,7 +6,6 @@ import {
   type Standings,
 } from '@cutline/shared';
 import { partition } from 'es-toolkit/array';
-import { memo } from 'react';
 import { Button } from '../../ui/Button';
 import { Column, Row } from '../../ui/layout';
 import { ScreenList } from '../../ui/scrolling';
@@ -63,7 +62,7 @@ function PickActions({
 }
 
 /** Does not read the picks itself, so a tap re-renders one row and the table instead of the list. */
-export const PickList = memo(function PickList({ standings, teamId }: PickListProps) {
+export function PickList({ standings, teamId }: PickListProps) {
   const [ownGames, otherGames] = partition(standings.games.filter(isRemaining), (game) =>
     involvesTeam(game, teamId),
   );
@@ -103,4 +102,4 @@ export const PickList = memo(function PickList({ standings, teamId }: PickListPr
       }
     />
   );
-});
+}

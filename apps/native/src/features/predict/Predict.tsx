@@ -8,7 +8,7 @@ import {
   type Standings,
   type TeamOverview,
 } from '@cutline/shared';
-import { memo, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Row } from '../../ui/layout';
 import { Toolbar } from '../../ui/Screen';
 import { ScreenScrollView } from '../../ui/scrolling';
@@ -77,14 +77,10 @@ function PredictContent({ standings, teamId }: { standings: Standings; teamId: s
   );
 }
 
-export const Predict = memo(function Predict({
-  overview: { team, conference },
-}: {
-  overview: TeamOverview;
-}) {
+export function Predict({ overview: { team, conference } }: { overview: TeamOverview }) {
   return (
     <QueryContent query={useStandings(conference.id)} subject="This table">
       {(standings) => <PredictContent standings={standings} teamId={team.id} />}
     </QueryContent>
   );
-});
+}

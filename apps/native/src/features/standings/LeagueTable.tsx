@@ -2,7 +2,7 @@ import { applyAlpha, colors, spacing } from '@cutline/design-tokens';
 import type { TableRow } from '@cutline/shared';
 import { memoize } from 'es-toolkit/function';
 import { sumBy } from 'es-toolkit/math';
-import { memo, useCallback } from 'react';
+import { memo } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 import { useAppNavigation } from '../../navigation/routes';
@@ -138,10 +138,7 @@ export function LeagueTable<Row extends TableRow>({
   const renderedRows = rows.slice(0, useProgressiveCount(rows.length, INITIAL_ROW_COUNT));
   const renderedColumns = columns.slice(0, useProgressiveCount(columns.length, visibleCount));
   const rowHeight = ROW_HEIGHT * scale;
-  const openTeam = useCallback(
-    (teamId: string) => navigation.push('TeamDetail', { teamId }),
-    [navigation],
-  );
+  const openTeam = (teamId: string) => navigation.push('TeamDetail', { teamId });
 
   return (
     <View>

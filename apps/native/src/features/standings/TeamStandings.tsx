@@ -1,7 +1,7 @@
 import { colors } from '@cutline/design-tokens';
 import { shortenTeamNames, type Standings, type Team, type TeamOverview } from '@cutline/shared';
 import { uniq } from 'es-toolkit/array';
-import { memo, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { Banner } from '../../ui/Banner';
 import { Deferred } from '../../ui/Deferred';
 import { SelectField } from '../../ui/fields/SelectField';
@@ -116,7 +116,7 @@ function StandingsContent({ standings, team }: { standings: CachedStandings; tea
   );
 }
 
-export const TeamStandings = memo(function TeamStandings({
+export function TeamStandings({
   overview: { team, conference, otherConferences },
 }: {
   overview: TeamOverview;
@@ -144,4 +144,4 @@ export const TeamStandings = memo(function TeamStandings({
       </QueryContent>
     </>
   );
-});
+}
