@@ -1,10 +1,13 @@
 import { expect } from '@playwright/test';
 
-/** Other tabs and screens lower in the stack stay in the DOM, and their text does not count. */
+/** Other tabs, other segments and screens lower in the stack stay in the DOM. */
+const INACTIVE_CONTENT =
+  '[aria-hidden=true] [data-testid=screen] *, [aria-hidden=true][data-testid=segment] *';
+
 export function getAllText(page, text) {
   return page
     .getByText(text, { exact: true })
-    .and(page.locator(':not([aria-hidden=true] [data-testid=screen] *)'))
+    .and(page.locator(`:not(${INACTIVE_CONTENT})`))
     .filter({ visible: true });
 }
 

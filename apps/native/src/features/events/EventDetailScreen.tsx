@@ -14,7 +14,7 @@ import { Panel } from '../../ui/layout';
 import { Screen, Toolbar } from '../../ui/Screen';
 import { ScreenScrollView } from '../../ui/scrolling';
 import { SectionHeader } from '../../ui/SectionHeader';
-import { SegmentContent } from '../../ui/SegmentContent';
+import { SegmentContent, SegmentStack } from '../../ui/SegmentContent';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { EmptyState, QueryContent } from '../../ui/states';
 import { Text } from '../../ui/Text';
@@ -123,14 +123,16 @@ function EventContent({
           />
         )}
       </Toolbar>
-      {views.map(({ value, Content }) => (
-        <SegmentContent key={value} isSelected={value === view?.value}>
-          <ScreenScrollView canRefresh>
-            <Content detail={detail} teamId={teamId} />
-            <Freshness receivedAt={detail.receivedAt} />
-          </ScreenScrollView>
-        </SegmentContent>
-      ))}
+      <SegmentStack>
+        {views.map(({ value, Content }) => (
+          <SegmentContent key={value} isSelected={value === view?.value}>
+            <ScreenScrollView canRefresh>
+              <Content detail={detail} teamId={teamId} />
+              <Freshness receivedAt={detail.receivedAt} />
+            </ScreenScrollView>
+          </SegmentContent>
+        ))}
+      </SegmentStack>
     </>
   );
 }

@@ -10,7 +10,7 @@ import { useAppNavigation, type ScreenProps, type TeamSegment } from '../../navi
 import { Banner } from '../../ui/Banner';
 import { Button, IconButton } from '../../ui/Button';
 import { Screen, Toolbar } from '../../ui/Screen';
-import { SegmentContent } from '../../ui/SegmentContent';
+import { SegmentContent, SegmentStack } from '../../ui/SegmentContent';
 import { SegmentedControl, type Option } from '../../ui/SegmentedControl';
 import { EmptyState, QueryContent } from '../../ui/states';
 import { EventList } from '../events/EventList';
@@ -83,18 +83,20 @@ function TeamSegments({
           onChange={setSegment}
         />
       </Toolbar>
-      <SegmentContent isSelected={segment === 'standings'}>
-        <TeamStandings overview={overview} />
-      </SegmentContent>
-      <SegmentContent isSelected={segment === 'games'}>
-        <TeamGames schedule={schedule} />
-      </SegmentContent>
-      <SegmentContent isSelected={segment === 'events'}>
-        <EventList teamIds={[teamId]} includesPast />
-      </SegmentContent>
-      <SegmentContent isSelected={segment === 'predict'}>
-        <Predict overview={overview} />
-      </SegmentContent>
+      <SegmentStack>
+        <SegmentContent isSelected={segment === 'standings'}>
+          <TeamStandings overview={overview} />
+        </SegmentContent>
+        <SegmentContent isSelected={segment === 'games'}>
+          <TeamGames schedule={schedule} />
+        </SegmentContent>
+        <SegmentContent isSelected={segment === 'events'}>
+          <EventList teamIds={[teamId]} includesPast />
+        </SegmentContent>
+        <SegmentContent isSelected={segment === 'predict'}>
+          <Predict overview={overview} />
+        </SegmentContent>
+      </SegmentStack>
     </>
   );
 }
