@@ -1,6 +1,7 @@
 import { delay } from 'es-toolkit/promise';
 
-const SLICE_MS = 12;
+/** The longest that a tap waits for a running task. Each pause between slices costs about a frame. */
+const SLICE_MS = 30;
 
 /** A computation that yields wherever it can be paused. */
 export type Task<Result> = Generator<void, Result, void>;
@@ -11,17 +12,18 @@ export function runTask<Result>(task: Task<Result>): Result {
   return step.value;
 }
 
-/** Runs `task` in slices shorter than a frame, so that taps are handled in between. Rejects on abort. */
+/** Runs `task` in slices, so that taps are handled in between. Rejects on abort. */
 export async function runTaskInSlices<Result>(
   task: Task<Result>,
   signal: AbortSignal,
 ): Promise<Result> {
-  while (true) {
-    await delay(0, { signal });
+  while (!signal.aborted) {
     const sliceEnd = performance.now() + SLICE_MS;
     do {
       const step = task.next();
       if (step.done) return step.value;
     } while (performance.now() < sliceEnd);
+    await delay(0);
   }
+  throw new Error('The task was aborted');
 }
