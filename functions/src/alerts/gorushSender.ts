@@ -30,6 +30,10 @@ interface IndexedMessage extends PushMessage {
   index: number;
 }
 
+function classifyFailure(error: string): PushResult {
+  return INVALID_TOKEN_ERROR.test(error) ? 'INVALID_TOKEN' : 'FAILED';
+}
+
 export function createGorushSender(
   { url, secret, appId, timeoutMs = 15_000 }: GorushSettings,
   { clock, logger }: Pick<BaseServices, 'clock' | 'logger'>,
@@ -95,11 +99,7 @@ export function createGorushSender(
         (log) => log.type === 'failed-push' && log.notif_id === String(index),
       );
       if (failure) logger.warn('Push rejected', { error: failure.error });
-      results[index] = failure
-        ? INVALID_TOKEN_ERROR.test(failure.error)
-          ? 'INVALID_TOKEN'
-          : 'FAILED'
-        : 'SENT';
+      results[index] = failure ? classifyFailure(failure.error) : 'SENT';
     }
   }
 

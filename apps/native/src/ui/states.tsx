@@ -43,7 +43,7 @@ export function LoadingState() {
 }
 
 /** `subject` completes "… hasn’t been saved on this phone", as in "This table". */
-export function ErrorState({ error, subject }: { error: unknown; subject: string }) {
+function ErrorState({ error, subject }: { error: unknown; subject: string }) {
   const { refresh, isRefreshing } = useRefresh();
   const action = { label: 'Try again', onPress: refresh, isBusy: isRefreshing };
   if (hasErrorCode(error, 'offline')) {
