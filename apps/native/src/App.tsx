@@ -14,9 +14,11 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { BackgroundTasks } from './BackgroundTasks';
 import { CrashScreen } from './CrashScreen';
-import { hydrateAccountStore } from './features/account/accountStore';
+import { hydrateAccountStore, useAccountStore } from './features/account/accountStore';
 import { hydratePicksStore } from './features/predict/picksStore';
-import { createRuntime, RuntimeContext, useRuntime } from './lib/runtime';
+import { INITIAL_CARD_COUNT } from './features/teams/TeamCardList';
+import { restoreTeamSchedule } from './features/teams/teamSchedule';
+import { createRuntime, RuntimeContext, useRuntime, type Runtime } from './lib/runtime';
 import type { AppServices } from './lib/services';
 import { updateDeviceTime } from './lib/time';
 import { UnitsContext, useDeviceUnits } from './lib/units';
@@ -26,8 +28,15 @@ import { ToastHost } from './ui/ToastHost';
 
 void SplashScreen.preventAutoHideAsync();
 
+/** Reads what the first screen shows, so that the splash screen gives way to finished cards. */
+async function restoreStoredData(runtime: Runtime): Promise<void> {
+  await Promise.all([hydrateAccountStore(), hydratePicksStore()]);
+  const firstFollows = useAccountStore.getState().follows.slice(0, INITIAL_CARD_COUNT);
+  await Promise.all(firstFollows.map(({ teamId }) => restoreTeamSchedule(runtime, teamId)));
+}
+
 function AppContent() {
-  const { clock } = useRuntime();
+  const runtime = useRuntime();
   const units = useDeviceUnits();
   const { showBoundary } = useErrorBoundary();
   const [areFontsLoaded, fontError] = useFonts({
@@ -40,12 +49,9 @@ function AppContent() {
   const [isNavigationReady, setIsNavigationReady] = useState(false);
 
   useEffect(() => {
-    updateDeviceTime(clock);
-    Promise.all([hydrateAccountStore(), hydratePicksStore()]).then(
-      () => setIsHydrated(true),
-      showBoundary,
-    );
-  }, [clock, showBoundary]);
+    updateDeviceTime(runtime.clock);
+    restoreStoredData(runtime).then(() => setIsHydrated(true), showBoundary);
+  }, [runtime, showBoundary]);
 
   if (!isHydrated || (!areFontsLoaded && !fontError)) return null;
   const handleReady = () => {

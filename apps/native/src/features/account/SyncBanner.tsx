@@ -1,6 +1,7 @@
 import { describeError, hasErrorCode } from '../../lib/api/errors';
 import { useAppNavigation } from '../../navigation/routes';
 import { Banner } from '../../ui/Banner';
+import { Toolbar } from '../../ui/Screen';
 import { useIsSessionExpired } from './session';
 import { useSyncError } from './sync';
 
@@ -10,22 +11,26 @@ export function SyncBanner() {
   const error = useSyncError();
   if (useIsSessionExpired()) {
     return (
-      <Banner
-        tone="warning"
-        icon="person-outline"
-        title="You’ve been signed out"
-        message="Your teams are still here. Sign in to sync them."
-        action={{ label: 'Sign in', onPress: () => navigation.navigate('SignIn') }}
-      />
+      <Toolbar>
+        <Banner
+          tone="warning"
+          icon="person-outline"
+          title="You’ve been signed out"
+          message="Your teams are still here. Sign in to sync them."
+          action={{ label: 'Sign in', onPress: () => navigation.navigate('SignIn') }}
+        />
+      </Toolbar>
     );
   }
   if (!hasErrorCode(error, 'limit_exceeded')) return null;
   return (
-    <Banner
-      tone="warning"
-      icon="sync"
-      title="Teams aren’t syncing"
-      message={`${describeError(error)} Unfollow some to resume.`}
-    />
+    <Toolbar>
+      <Banner
+        tone="warning"
+        icon="sync"
+        title="Teams aren’t syncing"
+        message={`${describeError(error)} Unfollow some to resume.`}
+      />
+    </Toolbar>
   );
 }

@@ -27,7 +27,7 @@ function RecentAlertList() {
   const query = useQuery({
     queryKey: [ACCOUNT_QUERY_KEY, 'recentAlerts'],
     queryFn: api.getRecentAlerts,
-    persister,
+    persister: persister.persisterFn,
     staleTime: 0,
   });
   return (

@@ -13,7 +13,7 @@ export function useCatalog() {
   return useQuery({
     queryKey: QUERY_KEY,
     queryFn: () => api.getCatalog(queryClient.getQueryData<Catalog>(QUERY_KEY)),
-    persister,
+    persister: persister.persisterFn,
     staleTime: HOUR_MS,
     // `version` already tells whether it changed, without comparing 12,000 teams.
     structuralSharing: false,

@@ -14,7 +14,7 @@ export function buildTeamEventsQuery({ api }: Runtime, teamId: string) {
     queryKey: ['teamEvents', teamId],
     queryFn: async () =>
       (await api.getEvents(teamId)).events.filter((event) => event.teamIds.includes(teamId)),
-    persister: listPersister,
+    persister: listPersister.persisterFn,
   });
 }
 
@@ -22,7 +22,7 @@ export function buildEventQuery({ api, clock }: Runtime, eventId: string) {
   return queryOptions({
     queryKey: ['event', eventId],
     queryFn: async () => ({ ...(await api.getEvent(eventId)), receivedAt: clock.now() }),
-    persister: detailPersister,
+    persister: detailPersister.persisterFn,
   });
 }
 

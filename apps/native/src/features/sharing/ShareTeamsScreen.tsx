@@ -35,7 +35,7 @@ function ShareTeams({ schedules }: { schedules: TeamSchedule[] }) {
   const { data: { links } = { links: [] }, refetch } = useQuery({
     queryKey: [ACCOUNT_QUERY_KEY, 'shareLinks'],
     queryFn: api.getShareLinks,
-    persister,
+    persister: persister.persisterFn,
   });
   const creation = useAction('Couldn’t create the link', async () => {
     const { url } = await api.createShareLink(selectedIds);

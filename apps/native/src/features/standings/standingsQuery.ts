@@ -16,7 +16,7 @@ export function buildStandingsQuery({ api, clock }: Runtime, conferenceId: strin
       ...(await api.getStandings(conferenceId)),
       receivedAt: clock.now(),
     }),
-    persister,
+    persister: persister.persisterFn,
   });
 }
 

@@ -1,13 +1,16 @@
-import { colors } from '@cutline/design-tokens';
+import { colors, layout } from '@cutline/design-tokens';
 import { formatTeamTitle, describeConference, type Follow } from '@cutline/shared';
+import { StyleSheet, View } from 'react-native';
+import Sortable from 'react-native-sortables';
 import { useAppNavigation } from '../../navigation/routes';
 import { Button, IconButton } from '../../ui/Button';
+import { Icon } from '../../ui/Icon';
 import { Column, Panel, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { moveFollow, unfollowTeam } from './follows';
 import { useTeamSchedule } from './teamSchedule';
 
-/** Offers as buttons what the cards offer as swipe and drag. */
+/** The buttons do what swipe and drag do, for those who cannot use gestures. */
 export function FollowEditorRow({
   follow,
   index,
@@ -22,10 +25,19 @@ export function FollowEditorRow({
   const title = overview ? formatTeamTitle(overview) : 'this team';
   return (
     <Panel gap="xxs">
-      <Text variant="teamName" size="xl">
-        {title}
-      </Text>
-      {overview && <Text variant="caption">{describeConference(overview.conference)}</Text>}
+      <Row>
+        <Column isFlexible gap="xxs">
+          <Text variant="teamName" size="xl">
+            {title}
+          </Text>
+          {overview && <Text variant="caption">{describeConference(overview.conference)}</Text>}
+        </Column>
+        <Sortable.Handle>
+          <View testID={`drag-handle-${follow.teamId}`} style={styles.handle}>
+            <Icon name="reorder-three" size={28} color={colors.accent} />
+          </View>
+        </Sortable.Handle>
+      </Row>
       <Row gap="none">
         <Column isFlexible>
           <Button
@@ -58,3 +70,12 @@ export function FollowEditorRow({
     </Panel>
   );
 }
+
+const styles = StyleSheet.create({
+  handle: {
+    width: layout.touchTarget,
+    height: layout.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

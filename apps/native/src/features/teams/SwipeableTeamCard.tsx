@@ -1,9 +1,8 @@
-import { colors, layout, spacing } from '@cutline/design-tokens';
+import { colors, spacing } from '@cutline/design-tokens';
 import { formatTeamTitle, type Follow } from '@cutline/shared';
 import { memo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
-import Sortable from 'react-native-sortables';
 import { useAppNavigation } from '../../navigation/routes';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
@@ -24,11 +23,19 @@ function renderUnfollowAction() {
   );
 }
 
-export const SwipeableTeamCard = memo(function SwipeableTeamCard({ follow }: { follow: Follow }) {
+interface SwipeableTeamCardProps {
+  follow: Follow;
+  onLongPress: () => void;
+}
+
+export const SwipeableTeamCard = memo(function SwipeableTeamCard({
+  follow,
+  onLongPress,
+}: SwipeableTeamCardProps) {
   const navigation = useAppNavigation();
   const { data: schedule, isError } = useTeamSchedule(follow.teamId);
   const isSwiping = useRef(false);
-  // The release that ends a swipe must not also open the team.
+  // A swipe must not also count as a press.
   const openTeam = () =>
     !isSwiping.current && navigation.navigate('TeamDetail', { teamId: follow.teamId });
 
@@ -43,14 +50,13 @@ export const SwipeableTeamCard = memo(function SwipeableTeamCard({ follow }: { f
         unfollowTeam(follow, schedule?.overview ? formatTeamTitle(schedule.overview) : 'the team')
       }
     >
-      <TeamCard follow={follow} schedule={schedule} hasFailed={isError} onPress={openTeam} />
-      <View aria-hidden style={styles.handleAnchor}>
-        <Sortable.Handle>
-          <View testID={`drag-handle-${follow.teamId}`} style={styles.handle}>
-            <Icon name="reorder-two" size={24} />
-          </View>
-        </Sortable.Handle>
-      </View>
+      <TeamCard
+        follow={follow}
+        schedule={schedule}
+        hasFailed={isError}
+        onPress={openTeam}
+        onLongPress={() => !isSwiping.current && onLongPress()}
+      />
     </Swipeable>
   );
 });
@@ -58,11 +64,4 @@ export const SwipeableTeamCard = memo(function SwipeableTeamCard({ follow }: { f
 const styles = StyleSheet.create({
   container: { backgroundColor: colors.negativeSurface },
   action: { width: ACTION_WIDTH, alignItems: 'center', justifyContent: 'center', gap: spacing.xxs },
-  handleAnchor: { position: 'absolute', right: 0, bottom: 0 },
-  handle: {
-    width: layout.touchTarget,
-    height: layout.touchTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
 });

@@ -1,4 +1,4 @@
-import { colors, layout, spacing } from '@cutline/design-tokens';
+import { colors, spacing } from '@cutline/design-tokens';
 import {
   describeConference,
   describeField,
@@ -67,9 +67,10 @@ interface TeamCardProps {
   schedule: TeamSchedule | undefined;
   hasFailed: boolean;
   onPress: () => void;
+  onLongPress: () => void;
 }
 
-export function TeamCard({ follow, schedule, hasFailed, onPress }: TeamCardProps) {
+export function TeamCard({ follow, schedule, hasFailed, onPress, onLongPress }: TeamCardProps) {
   const { now, today } = useDeviceTime();
   if (!schedule?.overview) return <UnavailableTeamCard schedule={schedule} hasFailed={hasFailed} />;
 
@@ -84,7 +85,7 @@ export function TeamCard({ follow, schedule, hasFailed, onPress }: TeamCardProps
 
   return (
     <View style={[styles.card, { borderLeftColor: color }]}>
-      <Touchable label={null} onPress={onPress}>
+      <Touchable label={null} onPress={onPress} onLongPress={onLongPress}>
         <Column gap="xs" style={styles.section}>
           <Row gap="sm">
             <TeamBadge name={team.name} crestUrl={team.crestUrl} size={44} />
@@ -133,6 +134,6 @@ const styles = StyleSheet.create({
   },
   section: { padding: spacing.sm },
   rank: { alignItems: 'flex-end', gap: 2 },
-  nextGame: { borderTopWidth: 1, borderColor: colors.border, paddingRight: layout.touchTarget },
-  unavailable: { minHeight: 120, justifyContent: 'center', paddingRight: layout.touchTarget },
+  nextGame: { borderTopWidth: 1, borderColor: colors.border },
+  unavailable: { minHeight: 120, justifyContent: 'center' },
 });

@@ -4,8 +4,13 @@ import {
   teamOverviewSchema,
   type GamesResponse,
 } from '@cutline/shared';
-import { queryOptions, useQueries, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import {
+  hashKey,
+  queryOptions,
+  useQueries,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { z } from 'zod';
 import { createPersister } from '../../lib/cache/persister';
 import { useRuntime, type Runtime } from '../../lib/runtime';
@@ -45,9 +50,16 @@ export function buildTeamScheduleQuery({ api, clock }: Runtime, teamId: string) 
   return queryOptions({
     queryKey: ['teamSchedule', teamId],
     queryFn: async () => selectTeamSchedule(await api.getGames(teamId), teamId, clock.now()),
-    persister,
+    persister: persister.persisterFn,
     meta: { probesConnection: true },
   });
+}
+
+/** Loads a stored schedule into the query cache as stale data. It makes no request. */
+export async function restoreTeamSchedule(runtime: Runtime, teamId: string): Promise<void> {
+  const { queryKey } = buildTeamScheduleQuery(runtime, teamId);
+  const schedule = await persister.retrieveQuery<TeamSchedule>(hashKey(queryKey));
+  runtime.queryClient.setQueryData(queryKey, (current) => current ?? schedule, { updatedAt: 0 });
 }
 
 export function useTeamSchedule(teamId: string | null) {
@@ -72,9 +84,6 @@ export function combineTeamQueries<Data>(results: UseQueryResult<Data>[]) {
 export function useFollowedSchedules() {
   const runtime = useRuntime();
   const teamIds = useFollowedTeamIds();
-  const queries = useMemo(
-    () => teamIds.map((teamId) => buildTeamScheduleQuery(runtime, teamId)),
-    [runtime, teamIds],
-  );
+  const queries = teamIds.map((teamId) => buildTeamScheduleQuery(runtime, teamId));
   return useQueries({ queries, combine: combineTeamQueries<TeamSchedule> });
 }

@@ -34,7 +34,7 @@ export function buildForecastQuery({ api }: Runtime, venueId: string) {
         throw new Error(`No forecast is available for venue ${venueId}`);
       return forecast;
     },
-    persister,
+    persister: persister.persisterFn,
     staleTime: 20 * MINUTE_MS,
   });
 }

@@ -39,7 +39,7 @@ export function createPersister(
       const query = JSON.parse(text) as PersistedQuery;
       return { ...query, state: { ...query.state, data: schema.parse(query.state.data) } };
     },
-  }).persisterFn;
+  });
 }
 
 export async function clearAccountCache(queryClient: QueryClient): Promise<void> {
