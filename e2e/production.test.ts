@@ -1,9 +1,7 @@
 // Runs the production entries of the functions and the app. Only their settings point at fakes.
-import { execFile } from 'node:child_process';
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { promisify } from 'node:util';
-import { toCalendarDate } from '@cutline/shared';
+import { addDays, getEndOfWeek, toCalendarDate } from '@cutline/shared';
 import { expect, test } from '@playwright/test';
 import { omit, pick } from 'es-toolkit';
 import express from 'express';
@@ -22,15 +20,17 @@ import {
   createWebAppRoutes,
   startHttpServer,
 } from '../dev/server/runner/httpServer';
+import { buildDeployDirectory } from '../test/buildDeployDirectory';
 import { getTeamCards, getText, tapButton, tapTab, waitForApi } from './support/actions';
 import { createPhoneContext } from './support/browser';
 
 const SECRET_NAMES = ['WEATHERKIT_PRIVATE_KEY', 'APPLE_SIGN_IN_PRIVATE_KEY', 'PUSH_GATEWAY_SECRET'];
 
+// These entries use the real clock. On any weekday, the next games are one to seven days away.
+const today = toCalendarDate(Date.now(), 'America/Los_Angeles');
+const mondayBeforeNextGames = addDays(getEndOfWeek(addDays(today, 2)), -6);
 const season = {
-  conferences: buildDemoSeason(
-    toCalendarDate(Date.now(), 'America/Los_Angeles'),
-  ).conferences.filter(({ id }) => id === 115),
+  conferences: buildDemoSeason(mondayBeforeNextGames).conferences.filter(({ id }) => id === 115),
   tournaments: [],
 };
 const gatewayRequests = [];
@@ -39,25 +39,14 @@ let emulators;
 let stopServer;
 
 async function buildFunctions() {
-  const { directory, functionsDirectory } = describeInstance('production');
+  const { functionsDirectory } = describeInstance('production');
   const settings = {
     ...buildFakeSettings(url),
     APP_URL: `${url}/`,
     PUSH_GATEWAY_URL: `${url}/gateway`,
     PUSH_GATEWAY_SECRET: 'gateway-secret',
   };
-  const settingsFile = path.join(directory, 'settings.env');
-  await mkdir(directory, { recursive: true });
-  await writeFile(settingsFile, formatEnvFile(omit(settings, SECRET_NAMES)));
-  await promisify(execFile)('npm', [
-    'run',
-    'build:functions',
-    '--',
-    '--settings',
-    settingsFile,
-    '--output',
-    functionsDirectory,
-  ]);
+  await buildDeployDirectory(formatEnvFile(omit(settings, SECRET_NAMES)), functionsDirectory);
   await writeFile(
     path.join(functionsDirectory, '.secret.local'),
     formatEnvFile(pick(settings, SECRET_NAMES)),

@@ -1,9 +1,10 @@
 import { execFile } from 'node:child_process';
-import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { buildDeployDirectory } from './buildDeployDirectory';
 
 const runProgram = promisify(execFile);
 const temporaryDirectory = mkdtempSync(path.join(tmpdir(), 'cutline-deploy-'));
@@ -13,21 +14,7 @@ const SETTINGS = readFileSync('functions/.env.example', 'utf8').replace(
   '=https://cutline.example',
 );
 
-function buildFunctions(settings) {
-  const settingsFile = path.join(temporaryDirectory, 'settings.env');
-  writeFileSync(settingsFile, settings);
-  return runProgram('npm', [
-    'run',
-    'build:functions',
-    '--',
-    '--settings',
-    settingsFile,
-    '--output',
-    outputDirectory,
-  ]);
-}
-
-beforeAll(() => buildFunctions(SETTINGS));
+beforeAll(() => buildDeployDirectory(SETTINGS, outputDirectory));
 afterAll(() => rmSync(temporaryDirectory, { recursive: true }));
 
 test('holds no dev code', () => {
@@ -56,7 +43,8 @@ test('installs and loads outside the checkout', async () => {
 });
 
 test('a build without the push gateway’s address fails with its name', async () => {
-  await expect(buildFunctions(SETTINGS.replace(/^PUSH_GATEWAY_URL.*/m, ''))).rejects.toThrow(
+  const settings = SETTINGS.replace(/^PUSH_GATEWAY_URL.*/m, '');
+  await expect(buildDeployDirectory(settings, outputDirectory)).rejects.toThrow(
     'PUSH_GATEWAY_URL is not set',
   );
 });
