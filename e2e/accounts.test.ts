@@ -129,6 +129,7 @@ test('accounts: a repeated 401 prompts sign-in and keeps the teams', async ({ op
   await page.goto('/');
   await expect(getText(page, 'You’ve been signed out')).toBeVisible();
   await expect(getTeamCards(page)).toHaveCount(2);
+  await page.screenshot({ path: '.cache/screenshots/390/session-ended.png' });
 });
 
 test('accounts: signing out clears the device and stops its pushes', async ({

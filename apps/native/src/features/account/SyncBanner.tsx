@@ -1,7 +1,8 @@
+import { spacing } from '@cutline/design-tokens';
+import { StyleSheet, View } from 'react-native';
 import { describeError, hasErrorCode } from '../../lib/api/errors';
 import { useAppNavigation } from '../../navigation/routes';
 import { Banner } from '../../ui/Banner';
-import { Toolbar } from '../../ui/Screen';
 import { useIsSessionExpired } from './session';
 import { useSyncError } from './sync';
 
@@ -11,7 +12,7 @@ export function SyncBanner() {
   const error = useSyncError();
   if (useIsSessionExpired()) {
     return (
-      <Toolbar>
+      <View style={styles.banner}>
         <Banner
           tone="warning"
           icon="person-outline"
@@ -19,18 +20,22 @@ export function SyncBanner() {
           message="Your teams are still here. Sign in to sync them."
           action={{ label: 'Sign in', onPress: () => navigation.navigate('SignIn') }}
         />
-      </Toolbar>
+      </View>
     );
   }
   if (!hasErrorCode(error, 'limit_exceeded')) return null;
   return (
-    <Toolbar>
+    <View style={styles.banner}>
       <Banner
         tone="warning"
         icon="sync"
         title="Teams aren’t syncing"
         message={`${describeError(error)} Unfollow some to resume.`}
       />
-    </Toolbar>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  banner: { marginBottom: spacing.sm },
+});

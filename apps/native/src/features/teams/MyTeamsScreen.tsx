@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useAppNavigation } from '../../navigation/routes';
 import { IconButton } from '../../ui/Button';
 import { Screen } from '../../ui/Screen';
-import { SyncBanner } from '../account/SyncBanner';
 import { FollowEditor } from './FollowEditor';
 import { useFollows } from './follows';
 import { TeamCardList } from './TeamCardList';
@@ -39,7 +38,6 @@ export function MyTeamsScreen() {
         )
       }
     >
-      <SyncBanner />
       {isEditing ? (
         <FollowEditor follows={follows} />
       ) : (

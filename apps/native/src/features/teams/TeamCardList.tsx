@@ -1,6 +1,7 @@
 import type { Follow } from '@cutline/shared';
 import { Column } from '../../ui/layout';
 import { ScreenList } from '../../ui/scrolling';
+import { SyncBanner } from '../account/SyncBanner';
 import { WeatherAttribution } from '../weather/WeatherAttribution';
 import { FollowedFreshness } from './FollowedFreshness';
 import { NoTeamsState } from './NoTeamsState';
@@ -21,6 +22,9 @@ export function TeamCardList({ follows, onLongPress }: TeamCardListProps) {
       initialNumToRender={INITIAL_CARD_COUNT}
       keyExtractor={(follow) => follow.teamId}
       renderItem={({ item }) => <SwipeableTeamCard follow={item} onLongPress={onLongPress} />}
+      ListHeaderComponent={<SyncBanner />}
+      // The banner has its own margin, because it is usually absent.
+      ListHeaderComponentStyle={null}
       ListEmptyComponent={
         <NoTeamsState
           icon="shield-outline"
