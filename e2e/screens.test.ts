@@ -23,7 +23,8 @@ const SIZES = [
   { name: '390', width: 390, height: 844, runsAxe: true },
   { name: '320', width: 320, height: 640 },
   { name: '768', width: 768, height: 1024 },
-  { name: '390-large-text', width: 390, height: 844, textScale: 1.3 },
+  { name: '390-large-text', width: 390, height: 844, hasLargeText: true },
+  { name: '320-large-text', width: 320, height: 640, hasLargeText: true },
 ];
 const FOLLOWS = [
   { teamId: TEAMS.harborGirls, label: 'Mia', color: 'pink' },
@@ -31,14 +32,14 @@ const FOLLOWS = [
   TEAMS.orchardGirls,
 ];
 
-async function startTour(openApp, { name, width, height, runsAxe, textScale }, options) {
+async function startTour(openApp, { name, width, height, runsAxe, hasLargeText }, options) {
   const page = await openApp('/', {
     viewport: { width, height },
     reducedMotion: 'reduce',
     ...options,
   });
-  if (textScale) {
-    await enlargeText(page, textScale);
+  if (hasLargeText) {
+    await enlargeText(page);
     await page.reload();
   }
   const checkScreen = async (screenName, readyText) => {

@@ -59,9 +59,9 @@ export async function auditAccessibility(page) {
     .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);
 }
 
-/** A browser has no system text size, so this enlarges every text element as a phone would. */
-export function enlargeText(page, scale) {
-  return page.addInitScript((factor) => {
+/** A browser has no system text size, so this enlarges text as a phone's largest setting would. */
+export function enlargeText(page) {
+  return page.addInitScript(() => {
     const scaleElements = () => {
       for (const element of document.querySelectorAll('[dir=auto]:not([data-scaled])')) {
         const { fontSize, lineHeight, fontFamily } = getComputedStyle(element);
@@ -69,10 +69,12 @@ export function enlargeText(page, scale) {
         // Icons and badge initials do not scale on a phone.
         if (fontFamily.includes('ionicons') || element.previousElementSibling?.tagName === 'svg')
           continue;
+        const isDisplayType = /BebasNeue|Oxanium|Montserrat/.test(fontFamily);
+        const factor = isDisplayType ? Math.min(screen.width / 300, 1.3) : 2;
         element.style.lineHeight = `${parseFloat(lineHeight) * factor}px`;
         element.style.fontSize = `${parseFloat(fontSize) * factor}px`;
       }
     };
     new MutationObserver(scaleElements).observe(document, { childList: true, subtree: true });
-  }, scale);
+  });
 }

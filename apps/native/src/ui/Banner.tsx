@@ -5,6 +5,9 @@ import { Icon, type IconName } from './Icon';
 import { Column, Row } from './layout';
 import { Text } from './Text';
 
+/** An action that would leave the text narrower than this wraps below it. */
+const MIN_TEXT_WIDTH = 152;
+
 const TONES = {
   info: { color: colors.accent, backgroundColor: colors.accentSurface },
   warning: { color: colors.warning, backgroundColor: colors.warningSurface },
@@ -31,24 +34,27 @@ export function Banner({ tone = 'info', icon, title, message, action, isAlert }:
       style={[styles.banner, { backgroundColor, borderColor: color }]}
     >
       <Icon name={icon} color={color} />
-      <Column isFlexible style={styles.text}>
-        <Text variant="caption" color={color} style={styles.title}>
-          {title}
-        </Text>
-        {message ? (
-          <Text variant="caption" color={colors.text}>
-            {message}
+      <Row isFlexible canWrap gap="none" style={styles.content}>
+        <Column style={styles.text}>
+          <Text variant="caption" color={color} style={styles.title}>
+            {title}
           </Text>
-        ) : null}
-      </Column>
-      {action && <Button variant="text" style={styles.action} {...action} />}
+          {message ? (
+            <Text variant="caption" color={colors.text}>
+              {message}
+            </Text>
+          ) : null}
+        </Column>
+        {action && <Button variant="text" style={styles.action} {...action} />}
+      </Row>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   banner: { minHeight: layout.touchTarget, borderLeftWidth: 3, paddingHorizontal: spacing.sm },
-  text: { paddingVertical: spacing.xs },
+  content: { columnGap: spacing.sm },
+  text: { flexGrow: 1, flexBasis: MIN_TEXT_WIDTH, paddingVertical: spacing.xs },
   title: { fontWeight: '700' },
-  action: { paddingHorizontal: 0, maxWidth: '35%' },
+  action: { paddingHorizontal: 0 },
 });
