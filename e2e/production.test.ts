@@ -128,6 +128,8 @@ test.beforeAll(async () => {
   await runScheduledFunction('pollFeeds');
 });
 
+test.afterEach(({ browser }) => Promise.all(browser.contexts().map((context) => context.close())));
+
 test.afterAll(async () => {
   stopServer?.();
   await emulators?.stop();
