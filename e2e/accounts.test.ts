@@ -2,6 +2,7 @@ import {
   chooseTestLogin,
   getTeamCards,
   getText,
+  holdResponse,
   setAirplaneMode,
   signIn,
   tapButton,
@@ -103,6 +104,18 @@ test('accounts: an edit made offline merges with another device’s after a rest
   await setAirplaneMode(first, false);
   await Promise.all([waitForApi(first, 'PUT', 'follows'), first.goto('/')]);
   await expect(getTeamCards(first)).toHaveText([/Boys U13/, /Boys U16/]);
+});
+
+test('accounts: an edit made during the first sync is sent after it', async ({ openApp }) => {
+  const page = await openApp('/sign-in', { follows });
+  const deliverResponse = await holdResponse(page, 'follows', () => chooseTestLogin(page));
+  await tapButton(page, 'Edit teams');
+  await tapButton(page, 'Unfollow Harbor FC U15');
+  await tapTab(page, 'Settings');
+  // Longer than the edit's debounce.
+  await page.waitForTimeout(1500);
+  await Promise.all([page.waitForRequest('**/api/follows'), deliverResponse()]);
+  await waitForSync(page);
 });
 
 test('accounts: one 401 refreshes the token without a prompt', async ({ openApp }) => {

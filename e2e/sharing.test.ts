@@ -2,6 +2,7 @@ import {
   getButton,
   getTeamCards,
   getText,
+  holdResponse,
   readClipboard,
   setAirplaneMode,
   signIn,
@@ -62,6 +63,16 @@ test('sharing: a team that left the catalog is skipped with a note', async ({
   const recipient = await openApp(appPath);
   await expect(getText(recipient, 'Skipped 1 team')).toBeVisible();
   await expect(recipient.getByRole('checkbox')).toHaveCount(2);
+});
+
+test('sharing: a link created while the list is loading is listed', async ({ openApp }) => {
+  const page = await openApp('/', { follows: FAMILY });
+  await signIn(page);
+  const deliverEmptyList = await holdResponse(page, 'shares', () => tapButton(page, 'Share teams'));
+  await tapButton(page, 'Create link');
+  await expect(getText(page, 'Copied')).toBeVisible();
+  await deliverEmptyList();
+  await expect(getText(page, 'Your links')).toBeVisible();
 });
 
 test('sharing: a revoked link is no longer valid', async ({ openApp }) => {

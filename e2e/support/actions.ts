@@ -44,6 +44,21 @@ export function waitForApi(page, method, path) {
   );
 }
 
+/** Holds back the server's response to the request that `startRequest` causes. Returns a function that delivers it. */
+export async function holdResponse(page, path, startRequest) {
+  let deliverResponse;
+  const captureResponse = async (route) => {
+    const response = await route.fetch();
+    deliverResponse = () => route.fulfill({ response });
+  };
+  await page.route(`**/api/${path}`, (route) =>
+    deliverResponse ? route.continue() : captureResponse(route),
+  );
+  await startRequest();
+  await expect.poll(() => deliverResponse).toBeDefined();
+  return deliverResponse;
+}
+
 export async function chooseTestLogin(page, provider = 'Google', email = 'alex@example.com') {
   await tapButton(page, `Continue with ${provider}`);
   await tapButton(page, email);

@@ -1,5 +1,6 @@
 import type { AlertTarget } from '@cutline/shared';
 import { useEffect } from 'react';
+import { reloadQueries } from '../../lib/cache/queryClient';
 import { useRuntime } from '../../lib/runtime';
 import { navigationRef } from '../../navigation/routes';
 import { showToast } from '../../ui/toast';
@@ -25,7 +26,7 @@ export function usePushHandling(): void {
   useEffect(
     () =>
       push.onReceive(({ title, body, target, wasTapped }) => {
-        void queryClient.invalidateQueries({
+        void reloadQueries(queryClient, {
           predicate: ({ queryKey }) =>
             QUERY_NAMES_AFFECTED_BY_PUSH.some((name) => queryKey.includes(name)),
         });

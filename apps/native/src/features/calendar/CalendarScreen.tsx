@@ -24,14 +24,19 @@ function FamilyCalendarActions({ onSubscribe }: { onSubscribe: (url: string | nu
   const { api, queryClient } = useRuntime();
   const [isConfirming, setIsConfirming] = useState(false);
   const link = useQuery({ queryKey: LINK_QUERY_KEY, queryFn: api.getCalendarLink }).data;
+  const storeUrl = async (url: string | null) => {
+    // A read that started before the change would overwrite it.
+    await queryClient.cancelQueries({ queryKey: LINK_QUERY_KEY });
+    queryClient.setQueryData(LINK_QUERY_KEY, { url });
+  };
   const subscription = useAction('Couldn’t get your calendar address', async () => {
-    const createdLink = await api.createCalendarLink();
-    queryClient.setQueryData(LINK_QUERY_KEY, createdLink);
-    onSubscribe(createdLink.url);
+    const { url } = await api.createCalendarLink();
+    await storeUrl(url);
+    onSubscribe(url);
   });
   const revocation = useAction('Couldn’t revoke the address', async () => {
     await api.revokeCalendarLink();
-    queryClient.setQueryData(LINK_QUERY_KEY, { url: null });
+    await storeUrl(null);
     showToast({ title: 'Calendar address revoked' });
   });
 

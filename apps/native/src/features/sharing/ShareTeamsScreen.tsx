@@ -3,6 +3,7 @@ import { LIMITS, shareLinkListSchema } from '@cutline/shared';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { ACCOUNT_QUERY_KEY, createPersister } from '../../lib/cache/persister';
+import { reloadQueries } from '../../lib/cache/queryClient';
 import { shareText } from '../../lib/handOff';
 import { useRuntime } from '../../lib/runtime';
 import { useAction } from '../../lib/useAction';
@@ -20,10 +21,12 @@ import { useFollowedSchedules, type TeamSchedule } from '../teams/teamSchedule';
 import { ShareLinkCard } from './ShareLinkCard';
 import { TeamChecklist } from './TeamChecklist';
 
+const LINKS_QUERY_KEY = [ACCOUNT_QUERY_KEY, 'shareLinks'];
+
 const persister = createPersister(shareLinkListSchema, { priorityDays: 21 });
 
 function ShareTeams({ schedules }: { schedules: TeamSchedule[] }) {
-  const { api } = useRuntime();
+  const { api, queryClient } = useRuntime();
   const teams = schedules.flatMap(({ overview }) =>
     overview && !overview.isSeasonEnded ? overview : [],
   );
@@ -32,18 +35,19 @@ function ShareTeams({ schedules }: { schedules: TeamSchedule[] }) {
     chosenIds ?? teams.slice(0, LIMITS.teamsPerShareLink).map(({ team }) => team.id);
   const isOverLimit = selectedIds.length > LIMITS.teamsPerShareLink;
 
-  const { data: { links } = { links: [] }, refetch } = useQuery({
-    queryKey: [ACCOUNT_QUERY_KEY, 'shareLinks'],
+  const { data: { links } = { links: [] } } = useQuery({
+    queryKey: LINKS_QUERY_KEY,
     queryFn: api.getShareLinks,
     persister: persister.persisterFn,
   });
+  const reloadLinks = () => reloadQueries(queryClient, { queryKey: LINKS_QUERY_KEY });
   const creation = useAction('Couldn’t create the link', async () => {
     const { url } = await api.createShareLink(selectedIds);
-    await Promise.all([refetch(), shareText(url)]);
+    await Promise.all([reloadLinks(), shareText(url)]);
   });
   const revocation = useAction('Couldn’t revoke the link', async (code: string) => {
     await api.revokeShareLink(code);
-    await refetch();
+    await reloadLinks();
   });
 
   return (

@@ -1,5 +1,5 @@
 import { DAY_MS, MINUTE_MS } from '@cutline/shared';
-import { focusManager, QueryClient, type Query } from '@tanstack/react-query';
+import { focusManager, QueryClient, type Query, type QueryFilters } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useConnection } from '../api/connection';
@@ -22,6 +22,15 @@ export function createQueryClient(): QueryClient {
       mutations: { networkMode: 'always' },
     },
   });
+}
+
+/** Refetches after a change. `refetch` alone would adopt the older answer of a first load still in flight. */
+export async function reloadQueries(
+  queryClient: QueryClient,
+  filters: QueryFilters,
+): Promise<void> {
+  await queryClient.cancelQueries(filters);
+  await queryClient.invalidateQueries(filters);
 }
 
 /** The banner can come from a request that nothing repeats, so `meta.probesConnection` queries test for it. */
